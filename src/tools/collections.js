@@ -1,0 +1,19 @@
+// Stands in for Map.groupBy, which Hermes lacks.
+export function groupBy (items, keyOf) {
+  const groups = new Map()
+  for (const item of items) {
+    const key = keyOf(item)
+    const group = groups.get(key)
+    if (group) group.push(item)
+    else groups.set(key, [item])
+  }
+  return groups
+}
+
+export function chunked (items, size) {
+  const chunks = []
+  for (let start = 0; start < items.length; start += size) chunks.push(items.slice(start, start + size))
+  return chunks
+}
+
+export const sumOf = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0)

@@ -1,0 +1,33 @@
+import { bandOf } from '../bands/bandOf.js'
+import { numberReadings } from './number.js'
+
+const MHZ_PER_UNIT = { hz: 1e-6, khz: 1e-3, mhz: 1, ghz: 1e3 }
+const LOWEST_BARE_KHZ = 1800
+const ALWAYS_KHZ_FROM = 100000
+const HIGHEST_MHZ = 3e6
+
+const toWholeHz = mhz => Math.round(mhz * 1e6) / 1e6
+
+// Gives MHz. Takes 14.074, 14,074, 14074 kHz, a radio's 14.074.00, and a bare 14074 where only kHz is an amateur frequency.
+export function parseFrequency (typed) {
+  const text = typed.trim()
+  if (!text) return { error: 'Enter a frequency in MHz' }
+  const unit = text.match(/[kmg]?hz$/i)?.[0].toLowerCase()
+  const digits = text.slice(0, text.length - (unit?.length ?? 0)).trim()
+  const readings = numberReadings(unit ? digits : digits.replace(/^(\d+)[.,](\d{3})[.,](\d{1,3})$/, '$1.$2$3'))
+    .map(number => toWholeHz(number * MHZ_PER_UNIT[unit ?? 'mhz']))
+  if (readings.length === 0) return { error: `“${text}” is not a frequency` }
+
+  const [mhz, grouped] = readings
+  if (mhz <= 0) return { error: 'A frequency must be above zero' }
+  if (grouped && !bandOf(mhz) && bandOf(grouped)) {
+    return unit ? { value: grouped } : { error: `${text} could be ${grouped} or ${mhz} MHz. Type the one you mean` }
+  }
+  if (grouped && !bandOf(mhz) && unit && unit !== 'mhz') return { error: `${text} could be ${grouped} or ${mhz} MHz. Type it without the comma` }
+
+  const asKHz = toWholeHz(mhz / 1000)
+  if (!unit && mhz >= LOWEST_BARE_KHZ && bandOf(asKHz)) {
+    return mhz < ALWAYS_KHZ_FROM && bandOf(mhz) ? { error: `${text} could be kHz or MHz. Type ${asKHz}, or ${mhz} MHz` } : { value: asKHz }
+  }
+  return mhz > HIGHEST_MHZ ? { error: `${text} is above the radio spectrum` } : { value: mhz }
+}
