@@ -1,0 +1,18 @@
+export const DAY_MS = 86400000
+
+// Study time, in days, never runs backward. When the device's clock is set back, `setBack` remembers by how much,
+// so that the jump which puts it right again is not taken for a long break.
+export const NEW_CLOCK = { at: null, day: 0, setBack: 0 }
+
+export function advanceClock (clock, at) {
+  const step = clock.at === null ? 0 : at - clock.at
+  if (step < 0) return { at, day: clock.day, setBack: clock.setBack - step }
+  if (step >= clock.setBack) return { at, day: clock.day + (step - clock.setBack) / DAY_MS, setBack: 0 }
+  return { at, day: clock.day + step / DAY_MS, setBack: clock.setBack }
+}
+
+export function localDayOf (at) {
+  const date = new Date(at)
+  const midnight = daysLater => new Date(date.getFullYear(), date.getMonth(), date.getDate() + daysLater).getTime()
+  return { start: midnight(0), end: midnight(1) }
+}

@@ -1,0 +1,56 @@
+import { addAnswerSlopes, knownChance, topicOdds } from './beliefs.js'
+import { recallOn } from './memory.js'
+import { forecastVariance } from './traits.js'
+
+const HIGHEST_CHANCE = 0.99
+// The share of right answers that the model may be off by, however long the record.
+const MODEL_ERROR = 0.012
+// The doubt about the traits is worked out from every third question.
+const DOUBT_STEP = 3
+// Three-point Gauss-Hermite rule: [standard deviations, weight].
+const NORMAL_POINTS = [[-Math.sqrt(3), 1 / 6], [0, 2 / 3], [Math.sqrt(3), 1 / 6]]
+
+// The exact chance of at least `passMark` right, with one question drawn from each group.
+export function chanceOfPassing (groupMeans, passMark) {
+  const allowedWrong = groupMeans.length - passMark
+  if (allowedWrong < 0) return 0
+  const byWrong = new Array(allowedWrong + 1).fill(0)
+  byWrong[0] = 1
+  for (const right of groupMeans) {
+    for (let wrong = allowedWrong; wrong > 0; wrong--) byWrong[wrong] = byWrong[wrong] * right + byWrong[wrong - 1] * (1 - right)
+    byWrong[0] *= right
+  }
+  return byWrong.reduce((sum, chance) => sum + chance, 0)
+}
+
+// Each group's chance of a right answer on `day`, and the standard deviation of their average.
+export function forecastGroups (pool, beliefs, day) {
+  const { traits, memories } = beliefs
+  const slopes = traits.means.map(() => 0)
+  const groupMeans = pool.groups.map(({ entries }, group) => {
+    const odds = topicOdds(pool, beliefs, group)
+    let unsure = 0
+    for (let place = 0; place < entries.length; place++) {
+      const { index, worth } = entries[place]
+      const memory = memories[index]
+      const known = knownChance(memory, traits, odds)
+      const recall = recallOn(memory, traits.means, day)
+      unsure += worth * (1 - known) * (1 - recall)
+      if (index % DOUBT_STEP === 0) addAnswerSlopes(slopes, memory, traits, day, known, recall, DOUBT_STEP * worth / pool.groups.length)
+    }
+    return 1 - traits.slip - (1 - traits.slip - traits.guess) * unsure
+  })
+  return { groupMeans, doubt: Math.sqrt(forecastVariance(traits, slopes) + MODEL_ERROR ** 2) }
+}
+
+// The pass chance if the candidate is really `deviations` of the doubt better than forecast.
+export function passChanceIfOff ({ groupMeans, doubt }, passMark, deviations) {
+  const slope = groupMeans.reduce((sum, mean) => sum + mean * (1 - mean), 0) / groupMeans.length
+  const oddsRatio = Math.exp(deviations * doubt / slope)
+  return chanceOfPassing(groupMeans.map(mean => mean * oddsRatio / (mean * oddsRatio + 1 - mean)), passMark)
+}
+
+export function passChanceOf (forecast, passMark) {
+  const chance = NORMAL_POINTS.reduce((sum, [deviations, weight]) => sum + weight * passChanceIfOff(forecast, passMark, deviations), 0)
+  return Math.min(chance, HIGHEST_CHANCE)
+}

@@ -1,0 +1,65 @@
+import { MEMORY } from './fitted.js'
+import { EARLY_FADING, HEAD_START, LATE_FADING, PRACTICE, RECALL, STREAK, SURPRISE } from './traits.js'
+
+// A question was either known before study began, or is recalled from the times that its answer was shown.
+// This is what its answers so far say about both. A memory is never changed, only replaced.
+export const UNSEEN = {
+  lastDay: 0,
+  practice: 0, // times shown, where a repeat after a short gap counts for little
+  logPractice: 0,
+  streak: 0, // spaced recalls since the last lapse
+  surprise: 0, // how much better than forecast its recent answers were
+  provenGap: 0, // the gap that it has lately survived
+  headStart: 0, // 1 when its first answer was right
+  knownRatio: 1 // how much likelier its answers are if it was known all along
+}
+
+const MOST_KNOWN_RATIO = 1000
+
+const earlyFading = (memory, gap) => Math.log((gap + MEMORY.shortestGap + MEMORY.provenShare * memory.provenGap) / (1 + MEMORY.provenShare * memory.provenGap))
+const lateFading = gap => Math.log(1 + gap / MEMORY.lateGap)
+
+export function recallOn (memory, means, day) {
+  if (memory === UNSEEN) return 0
+  const gap = day - memory.lastDay
+  const logOdds = means[RECALL] + means[EARLY_FADING] * earlyFading(memory, gap) + means[LATE_FADING] * lateFading(gap) +
+    means[PRACTICE] * memory.logPractice + means[STREAK] * memory.streak + means[SURPRISE] * memory.surprise + means[HEAD_START] * memory.headStart
+  return 1 / (1 + Math.exp(-logOdds))
+}
+
+// Adds `scale` times the slope of the log-odds of recall to each trait's place in `slopes`.
+export function addRecallSlopes (slopes, memory, day, scale) {
+  if (memory === UNSEEN) return
+  const gap = day - memory.lastDay
+  slopes[RECALL] += scale
+  slopes[EARLY_FADING] += scale * earlyFading(memory, gap)
+  slopes[LATE_FADING] += scale * lateFading(gap)
+  slopes[PRACTICE] += scale * memory.logPractice
+  slopes[STREAK] += scale * memory.streak
+  slopes[SURPRISE] += scale * memory.surprise
+  slopes[HEAD_START] += scale * memory.headStart
+}
+
+// `recall` was the forecast, and `recalled` is the chance, given the answer, that it came from memory.
+export function afterShowing (memory, day, recall, recalled, knownRatio, headStart) {
+  const isFirst = memory === UNSEEN
+  const gap = isFirst ? 0 : day - memory.lastDay
+  const spacing = gap / (gap + MEMORY.spacedGap)
+  const practice = isFirst ? 1 : memory.practice + MEMORY.massedCredit + (1 - MEMORY.massedCredit) * spacing
+  return {
+    lastDay: day,
+    practice,
+    logPractice: Math.log(practice),
+    streak: recalled * (memory.streak + spacing / (1 + memory.streak / 2)) + (1 - recalled) * MEMORY.streakKept * memory.streak,
+    surprise: MEMORY.surpriseKept * memory.surprise + recalled - recall,
+    provenGap: recalled * (gap > memory.provenGap ? gap : memory.provenGap),
+    headStart,
+    knownRatio: knownRatio < MOST_KNOWN_RATIO ? knownRatio : MOST_KNOWN_RATIO
+  }
+}
+
+// The average memory after one more showing, for planning.
+export function afterPlannedShowing (memory, means, day) {
+  const recall = recallOn(memory, means, day)
+  return afterShowing(memory, day, recall, recall, memory.knownRatio, memory.headStart)
+}
