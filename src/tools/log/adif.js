@@ -1,0 +1,39 @@
+import { bandOf } from '../bands/bandOf.js'
+import { formatMHz } from '../format.js'
+import { toAsciiLine } from './ascii.js'
+import { adifModeOf } from './modes.js'
+import { ownStationOf, utcPartsOf } from './qso.js'
+
+// A file that starts with < has no header, so a line of text comes first.
+const HEADER = 'Exported by Ham Radio Toolkit\n<ADIF_VER:5>3.1.4<EOH>\n'
+
+function field (name, value) {
+  const text = value && toAsciiLine(value)
+  return text ? `<${name}:${text.length}>${text} ` : ''
+}
+
+function record (qso, station) {
+  const { date, time } = utcPartsOf(qso)
+  const { mode, submode } = adifModeOf(qso.mode) ?? { mode: qso.mode }
+  const { myCall, myGrid } = ownStationOf(qso, station)
+  return [
+    field('CALL', qso.call),
+    field('QSO_DATE', date.replace(/-/g, '')),
+    field('TIME_ON', time.replace(':', '')),
+    field('BAND', bandOf(qso.freqMHz) ?? qso.band),
+    field('FREQ', formatMHz(qso.freqMHz)),
+    field('MODE', mode),
+    field('SUBMODE', submode),
+    field('RST_SENT', qso.rstSent),
+    field('RST_RCVD', qso.rstRcvd),
+    field('GRIDSQUARE', qso.grid),
+    field('STATION_CALLSIGN', myCall),
+    field('MY_GRIDSQUARE', myGrid),
+    // POTA reads the SIG pair, and other loggers POTA_REF.
+    qso.parkRef ? field('SIG', 'POTA') + field('SIG_INFO', qso.parkRef) + field('POTA_REF', qso.parkRef) : '',
+    field('COMMENT', qso.notes),
+    '<EOR>\n'
+  ].join('')
+}
+
+export const writeAdif = (qsos, station = {}) => HEADER + qsos.map(qso => record(qso, station)).join('')

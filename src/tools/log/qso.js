@@ -1,0 +1,53 @@
+import { bandOf } from '../bands/bandOf.js'
+import { formatMHz } from '../format.js'
+import { optional, parseCall, parseFrequency, parseGrid, textUpTo } from '../input/index.js'
+import { parseMode } from './modes.js'
+
+const LONGEST_NOTE = 2000
+const EARLIEST_ADIF_TIME = Date.UTC(1930, 0, 1)
+
+function parseBandFrequency (typed) {
+  const parsed = parseFrequency(typed)
+  return parsed.error || bandOf(parsed.value) ? parsed : { error: `${formatMHz(parsed.value)} MHz is in no amateur band` }
+}
+
+function parseReport (typed) {
+  const report = typed.replace(/\s/g, '').replace(/[−–]/g, '-').toUpperCase()
+  return /^[+-]?\d[A-Z\d+/-]{0,7}$/.test(report) ? { value: report } : { error: 'A report looks like 59, 599 or -12' }
+}
+
+export function parsePark (typed) {
+  const [, country, number] = typed.trim().toUpperCase().match(/^(\d?[A-Z][A-Z\d]{0,2}(?=[\s–-])|[A-Z]{1,2})[\s–-]*(\d{4,5})$/) ?? []
+  return number ? { value: `${country}-${number}` } : { error: 'Enter one park, like US-1234' }
+}
+
+const parseTimeOn = time => time >= EARLIEST_ADIF_TIME ? { value: new Date(time).toISOString() } : { error: 'Enter a date from 1930 on' }
+
+// The rule for each field of the contact form. The time is in epoch milliseconds, and the rest is text as typed.
+export const QSO_FIELDS = {
+  call: parseCall,
+  timeOnUtc: parseTimeOn,
+  freqMHz: parseBandFrequency,
+  mode: parseMode,
+  rstSent: optional(parseReport),
+  rstRcvd: optional(parseReport),
+  grid: optional(parseGrid),
+  parkRef: optional(parsePark),
+  notes: optional(textUpTo(LONGEST_NOTE))
+}
+
+export function reviseQso (qso, fields, now) {
+  return { ...qso, ...fields, band: bandOf(fields.freqMHz), updatedAt: new Date(now).toISOString() }
+}
+
+export function createQso (fields, { id, now, callsign, homeGrid }) {
+  return reviseQso({ id, myCall: callsign || null, myGrid: homeGrid || null, createdAt: new Date(now).toISOString() }, fields, now)
+}
+
+// Today's settings stand in only where the user had set none when the contact was made.
+export const ownStationOf = (qso, { callsign, homeGrid }) => ({ myCall: qso.myCall ?? callsign, myGrid: qso.myGrid ?? homeGrid })
+
+export function utcPartsOf (qso) {
+  const iso = new Date(qso.timeOnUtc).toISOString()
+  return { date: iso.slice(0, 10), time: iso.slice(11, 16) }
+}
