@@ -1,0 +1,63 @@
+import { dayOf, gridOf, joinText, textOf } from './values.js'
+import { readXml } from './xml.js'
+
+// Both readers give { outcome, session?, station?, notice? }. The outcome is 'ok', 'missing' (no record), 'expired'
+// (sign in again), 'refused' (the password) or 'error', and the notice is the service's own words.
+
+export const CALLBOOK_NAMES = { qrz: 'QRZ.com', hamqth: 'HamQTH.com' }
+
+const US_CALL = /^(A[A-L]|[KNW][A-Z]?)\d/
+const US_CLASS_LETTERS = { N: 'Novice', T: 'Technician', P: 'Technician Plus', G: 'General', A: 'Advanced', E: 'Extra', C: 'Club' }
+
+const QRZ_ERRORS = {
+  missing: /^not found/i,
+  expired: /^(session timeout|invalid session key|username \/ password required)/i,
+  refused: /^(username\/password incorrect|connection refused)/i
+}
+const HAMQTH_ERRORS = {
+  missing: /^callsign not found/i,
+  expired: /^session does not exist/i,
+  refused: /^(wrong user name or password|username or password missing)/i
+}
+
+const outcomeOf = (error, patterns) => error ? Object.keys(patterns).find(outcome => patterns[outcome].test(error)) ?? 'error' : 'ok'
+
+function qrzStation (record) {
+  const call = textOf(record?.call)?.toUpperCase()
+  if (!call) return null
+  const licenseClass = textOf(record.class)
+  return {
+    call,
+    name: joinText([record.fname, record.name], ' '),
+    // The letters mean other things abroad: a German E is a beginner.
+    className: (US_CALL.test(call) && US_CLASS_LETTERS[licenseClass]) || licenseClass,
+    grid: gridOf(record.grid),
+    expiresOn: dayOf(record.expdate),
+    place: joinText([record.addr2, record.state, record.country], ', ')
+  }
+}
+
+export function readQrz (text) {
+  const { Session: session, Callsign: record } = readXml(text, 'QRZDatabase')
+  const error = textOf(session?.Error)
+  return { outcome: outcomeOf(error, QRZ_ERRORS), session: textOf(session?.Key), station: qrzStation(record), notice: error ?? textOf(session?.Message) }
+}
+
+function hamqthStation (record) {
+  const call = textOf(record?.callsign)?.toUpperCase()
+  if (!call) return null
+  return {
+    call,
+    name: textOf(record.adr_name) ?? textOf(record.nick),
+    className: null,
+    grid: gridOf(record.grid),
+    expiresOn: null,
+    place: joinText([textOf(record.qth) ?? record.adr_city, record.us_state, record.country], ', ')
+  }
+}
+
+export function readHamqth (text) {
+  const { session, search: record } = readXml(text, 'HamQTH')
+  const error = textOf(session?.error)
+  return { outcome: outcomeOf(error, HAMQTH_ERRORS), session: textOf(session?.session_id), station: hamqthStation(record), notice: error }
+}

@@ -1,0 +1,41 @@
+import { bandOf } from '../bands/bandOf.js'
+import { parseCall } from '../input/index.js'
+import { parsePark } from '../log/qso.js'
+import { gridOf, numberOf, textOf, timeOf } from './values.js'
+
+// Three times a busy day's feed, and small enough for one storage row.
+const MOST_SPOTS = 500
+
+function readSpot (row) {
+  if (!row || row.invalid) return null
+  const call = parseCall(textOf(row.activator) ?? '').value
+  const parkRef = parsePark(textOf(row.reference) ?? '').value
+  const mhz = Math.round(numberOf(row.frequency) * 1000) / 1e6
+  const band = bandOf(mhz)
+  const spottedAt = timeOf(textOf(row.spotTime)?.replace(/[T ]([\d:.]+)$/, 'T$1Z'))
+  if (!call || !parkRef || !band || spottedAt === null) return null
+  return {
+    id: `${call}@${parkRef}`,
+    call,
+    parkRef,
+    parkName: textOf(row.name),
+    mhz,
+    band,
+    mode: textOf(row.mode)?.toUpperCase() ?? '',
+    spottedAt,
+    grid: gridOf(row.grid6) ?? gridOf(row.grid4),
+    hasLeft: /\bQRT\b/i.test(row.comments)
+  }
+}
+
+// Gives { spots, skipped }: the newest spot of each activator and park, newest first, and a count of the unreadable rows.
+export function readSpots (text) {
+  const rows = JSON.parse(text)
+  if (!Array.isArray(rows)) throw new Error('The reply is not a list of spots')
+  const readable = rows.map(readSpot).filter(Boolean).sort((a, b) => a.spottedAt - b.spottedAt)
+  if (rows.length > 0 && readable.length === 0) throw new Error('No spot in the reply can be read')
+  const newest = [...new Map(readable.map(spot => [spot.id, spot])).values()].sort((a, b) => b.spottedAt - a.spottedAt)
+  return { spots: newest.slice(0, MOST_SPOTS), skipped: rows.length - readable.length }
+}
+
+export const draftFromSpot = ({ call, mhz, mode, grid, parkRef }) => ({ call, freqMHz: mhz, mode, grid, parkRef })

@@ -1,0 +1,49 @@
+// Replies in each provider's format, with made-up values. Plain functions, so that the preview's routes can use them too.
+
+const tags = values => Object.entries(values).filter(([, value]) => value != null).map(([name, value]) => `<${name}>${value}</${name}>`).join('')
+const xml = body => `<?xml version="1.0" encoding="utf-8" ?>\n${body}\n`
+
+export function callookReply ({ call = 'K1ABC', operClass = 'GENERAL', grid = 'FN42gm', expiryDate = '03/14/2099', name = 'PAT Q SAMPLE', type = 'PERSON' } = {}) {
+  return JSON.stringify({
+    status: 'VALID',
+    type,
+    current: { callsign: call, operClass },
+    name,
+    address: { line1: '1 TEST LN', line2: 'CONCORD, MA 01742' },
+    location: { gridsquare: grid },
+    otherInfo: { expiryDate }
+  })
+}
+
+export const qrzReply = (session, record) => xml(`<QRZDatabase version="1.36" xmlns="http://xmldata.qrz.com">${tags({ Callsign: record && tags(record), Session: tags(session) })}</QRZDatabase>`)
+
+export const hamqthReply = (session, record) => xml(`<HamQTH version="2.8" xmlns="https://www.hamqth.com">${tags({ session: session && tags(session), search: record && tags(record) })}</HamQTH>`)
+
+const RATINGS = { '80m-40m': ['Poor', 'Good'], '30m-20m': ['Fair', 'Good'], '17m-15m': ['Good', 'Fair'], '12m-10m': ['Good', 'Poor'] }
+
+export function solarReply (values = {}, ratings = RATINGS) {
+  const bands = Object.entries(ratings).map(([name, [day, night]]) => `<band name="${name}" time="day">${day}</band><band name="${name}" time="night">${night}</band>`)
+  const data = tags({ updated: ' 05 Jan 2027 2107 GMT', solarflux: 143, aindex: ' 7', kindex: ' 2', sunspots: 88, ...values, calculatedconditions: bands.join('') })
+  return xml(`<solar><solardata>${data}</solardata></solar>`)
+}
+
+export const spotRow = values => ({
+  activator: 'K4XYZ',
+  frequency: '14285',
+  mode: 'SSB',
+  reference: 'US-1234',
+  name: 'Sample Lake State Park',
+  spotTime: '2027-01-05T18:04:15',
+  comments: '',
+  invalid: null,
+  grid4: 'EM74',
+  grid6: 'EM74th',
+  ...values
+})
+
+export const SPOT_ROWS = [
+  spotRow(),
+  spotRow({ activator: 'W7AAA/P', frequency: '7032.5', mode: 'CW', reference: 'US-12345', name: 'Example Ridge National Forest', grid6: 'DN13vo', spotTime: '2027-01-05T18:02:00' }),
+  spotRow({ activator: 'VE3BBB', frequency: '14170', reference: 'CA-0042', name: 'Placeholder Falls Provincial Park', grid6: 'FN04aa', spotTime: '2027-01-05T18:00:30' }),
+  spotRow({ activator: 'N0CCC', frequency: '28074.0', mode: 'FT8', reference: 'US-0777', name: 'Testing Prairie Wildlife Area', grid6: 'EN10kt', spotTime: '2027-01-05T17:55:00' })
+]
