@@ -1,0 +1,119 @@
+import table from '../../data/privileges.json' with { type: 'json' }
+import { classRank } from '../classes.js'
+import { ruleAreasOf } from '../geo/ruleAreas.js'
+
+export const MODE_KINDS = ['CW', 'data', 'phone', 'image']
+export const LEGAL_LIMIT = { maxWatts: 1500, unit: 'PEP', cite: '97.313(b)' }
+const TECHNICIAN_HF_POWER = { maxWatts: 200, unit: 'PEP', cite: '97.313(c)(2)' }
+const HF_CLASS_CITES = { T: '97.301(e)', G: '97.301(d)', E: '97.301(b)' }
+
+export const BANDS = table.bands.map(({ id, name, group, segments }) => ({
+  id, name, group, lowMHz: segments[0].lowMHz, highMHz: segments[segments.length - 1].highMHz
+}))
+
+export const classCite = (licenseClass, mhz) => licenseClass === 'none' ? '97.7' : mhz > 30 ? '97.301(a)' : HF_CLASS_CITES[licenseClass]
+export const refusal = cite => ({ allowed: false, maxWatts: null, unit: null, cite, conditions: [] })
+
+const joinCites = (...cites) => [...new Set(cites.filter(Boolean))].join('; ')
+const touches = (rule, { lowMHz, highMHz }) => rule.ranges.some(([low, high]) => low < highMHz && high > lowMHz)
+
+// A grid on a boundary gets the stricter side.
+const applies = (rule, areas) => areas[rule.area] === 'all' || (areas[rule.area] === 'part' && !rule.addsModes)
+
+function areaCondition ({ area, text, cite }, areas) {
+  const home = { all: ' Your home grid is in that area.', part: ' Part of your home grid is in that area, so the stricter side is shown.' }[areas[area]]
+  return { text: text + (home ?? ''), cite, atHome: Boolean(home) }
+}
+
+function splitAtRules (row, rules) {
+  const cuts = rules.flatMap(rule => rule.ranges.flat()).filter(mhz => mhz > row.lowMHz && mhz < row.highMHz)
+  const edges = [row.lowMHz, ...cuts.sort((a, b) => a - b), row.highMHz]
+  return edges.slice(1).map((highMHz, index) => ({ ...row, lowMHz: edges[index], highMHz }))
+}
+
+function emissionCite (row, mode, grant) {
+  if (grant.cite) return grant.cite
+  if (mode === 'CW') return row.centerMHz ? '97.303(h)(3)' : row.modes.includes('CW') ? '97.305(a)' : row.cite
+  return (mode !== 'data' && row.voiceCite) || row.cite
+}
+
+function resolveSegment (band, row, licenseClass, areas) {
+  const nearby = table.areaRules.filter(rule => touches(rule, row))
+  const inForce = nearby.filter(rule => applies(rule, areas))
+  const closure = inForce.find(rule => rule.closedLabel)
+  const openModes = MODE_KINDS.filter(mode => row.modes.includes(mode) || inForce.some(rule => rule.addsModes?.includes(mode)))
+  const technicianGrant = licenseClass === 'T' && table.technicianGrants[row.technician]
+  const grant = technicianGrant || { modes: classRank(licenseClass) >= classRank(row.lowestClass) ? openModes : [] }
+  const modes = closure ? [] : grant.modes
+  const power = technicianGrant ? TECHNICIAN_HF_POWER : inForce.find(rule => rule.power)?.power ?? row.power ?? band.power ?? LEGAL_LIMIT
+  const access = classCite(licenseClass, row.lowMHz)
+  const conditions = [
+    ...nearby.map(rule => areaCondition(rule, areas)),
+    ...[grant, row, band].flatMap(source => source.conditions ?? []).map(key => table.conditions[key]).filter(({ mode }) => !mode || modes.includes(mode))
+  ]
+
+  function privilegeFor (mode) {
+    if (grant.modes.length === 0) return refusal(access)
+    if (closure) return refusal(closure.cite)
+    const emission = emissionCite(row, mode, grant)
+    if (!modes.includes(mode)) return refusal(joinCites(row.refusalCite, emission))
+    return {
+      allowed: true,
+      maxWatts: power.maxWatts,
+      unit: power.unit,
+      cite: joinCites(access, emission, power.cite),
+      conditions: conditions.filter(condition => !condition.mode || condition.mode === mode)
+    }
+  }
+
+  return {
+    band: band.id,
+    lowMHz: row.lowMHz,
+    highMHz: row.highMHz,
+    centerMHz: row.centerMHz,
+    modes,
+    openModes,
+    maxWatts: modes.length > 0 ? power.maxWatts : null,
+    unit: modes.length > 0 ? power.unit : null,
+    ssbOnly: Boolean(grant.conditions?.includes('ssbOnly')),
+    closedLabel: closure?.closedLabel,
+    conditions,
+    privileges: Object.fromEntries(MODE_KINDS.map(mode => [mode, privilegeFor(mode)]))
+  }
+}
+
+function buildChart (licenseClass, homeGrid) {
+  const areas = homeGrid ? ruleAreasOf(homeGrid) : {}
+  const inForce = table.areaRules.filter(rule => applies(rule, areas))
+  const segments = table.bands.flatMap(band =>
+    band.segments.flatMap(row => splitAtRules(row, inForce)).map(row => resolveSegment(band, row, licenseClass, areas))
+  )
+  return { segments, outsideRegion2: Boolean(homeGrid) && areas.outsideRegion2 !== 'none' }
+}
+
+// Lists ask for every row, and a user has one grid at a time, so each class keeps its last chart.
+function rememberingLastGrid (build) {
+  const lastByClass = {}
+  return (licenseClass, homeGrid) => {
+    const grid = homeGrid || null
+    if (lastByClass[licenseClass]?.grid !== grid) lastByClass[licenseClass] = { grid, chart: build(licenseClass, grid) }
+    return lastByClass[licenseClass].chart
+  }
+}
+
+// The table as it applies to one class in one place. `segments` rise in frequency and include those closed to the class:
+// `modes` is what the class may send, `openModes` what any class may.
+export const chartFor = rememberingLastGrid(buildChart)
+
+// Edges belong to both neighbors, so a frequency on an edge gives two segments.
+export function segmentsTouching ({ segments }, lowMHz, highMHz = lowMHz) {
+  let first = 0
+  let end = segments.length
+  while (first < end) {
+    const middle = (first + end) >> 1
+    if (segments[middle].highMHz < lowMHz) first = middle + 1
+    else end = middle
+  }
+  while (end < segments.length && segments[end].lowMHz <= highMHz) end++
+  return segments.slice(first, end)
+}

@@ -1,0 +1,22 @@
+import { formatNumber } from '../format.js'
+import { chartFor, classCite, refusal, segmentsTouching } from './chart.js'
+
+const CHANNEL_TOLERANCE_MHZ = 0.00005
+
+export const isOnFrequency = (mhz, targetMHz) => Math.abs(mhz - targetMHz) <= CHANNEL_TOLERANCE_MHZ
+
+// May this class put a signal of this kind (CW, data, phone or image) on this frequency? `mhz` is the signal, not the
+// dial: judgeDial adds the signal's width. Without a home grid the answer is for most of the lower 48 states.
+export function privilegeAt ({ mhz, licenseClass, mode, homeGrid }) {
+  const segments = segmentsTouching(chartFor(licenseClass, homeGrid), mhz)
+  const segment = segments.find(({ modes }) => modes.includes(mode)) ?? segments[0]
+  if (!segment) return refusal(mhz > 5.33 && mhz < 5.41 ? '97.303(h)(3)' : classCite(licenseClass, mhz))
+  const privilege = segment.privileges[mode] ?? refusal('97.305(c)')
+  const offCenter = privilege.allowed && mode === 'CW' && segment.centerMHz && !isOnFrequency(mhz, segment.centerMHz)
+  return offCenter ? refusal('97.303(h)(3)') : privilege
+}
+
+// The segments where a class may transmit: { band, lowMHz, highMHz, modes, maxWatts, unit, conditions }. `band` is the ADIF name.
+export const segmentsFor = (licenseClass, homeGrid) => chartFor(licenseClass, homeGrid).segments.filter(({ modes }) => modes.length > 0)
+
+export const formatPower = ({ maxWatts, unit }) => `${formatNumber(maxWatts, Number.isInteger(maxWatts) ? 0 : 2)} W ${unit}`

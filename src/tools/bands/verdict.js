@@ -1,0 +1,111 @@
+import { CLASS_NAMES, POOLS, classRank } from '../classes.js'
+import { formatMHz } from '../format.js'
+import { LEGAL_LIMIT, chartFor, segmentsTouching } from './chart.js'
+import { callingFrequencyAt } from './customs.js'
+import { formatPower, isOnFrequency, privilegeAt } from './privileges.js'
+import { shiftedBy, signalOf } from './signal.js'
+
+export { segmentsFor } from './privileges.js'
+export { upgradeGains } from './upgrade.js'
+
+const WIDE_FM_FROM_MHZ = 29
+const CHANNEL_DIAL_OFFSET_KHZ = -1.5
+
+const channelDial = ({ centerMHz }, signal) => signal.sideband === 'USB' ? shiftedBy(centerMHz, CHANNEL_DIAL_OFFSET_KHZ) : centerMHz
+const tooWideFor60m = signal => signal.toKHz - signal.fromKHz > 3
+const tooWideFm = (signal, mhz) => signal.wideFm && mhz < WIDE_FM_FROM_MHZ
+
+function accepts (segment, signal) {
+  if (!segment.modes.includes(signal.kind)) return false
+  if (segment.band === '60m' && tooWideFor60m(signal)) return false
+  return !(segment.ssbOnly && signal.kind === 'phone' && !signal.sideband)
+}
+
+// The segment that sets the power, if the whole signal lies in segments that accept it (97.307(b)); else null.
+function fittingSegment (chart, { mhz, signal, lowMHz, highMHz }) {
+  if (tooWideFm(signal, lowMHz)) return null
+  const segments = segmentsTouching(chart, lowMHz, highMHz).filter(segment => segment.highMHz > lowMHz && segment.lowMHz < highMHz)
+  if (segments.length === 0 || !segments.every(segment => accepts(segment, signal))) return null
+  const [first] = segments
+  if (first.centerMHz) return signal.sideband !== 'LSB' && isOnFrequency(mhz, channelDial(first, signal)) ? first : null
+  const unbroken = segments.every((segment, index) => index === 0 || segments[index - 1].highMHz === segment.lowMHz)
+  if (!unbroken || first.lowMHz > lowMHz || segments[segments.length - 1].highMHz < highMHz) return null
+  return segments.reduce((weakest, segment) => segment.maxWatts < weakest.maxWatts ? segment : weakest)
+}
+
+// What a listener would assume when no mode is given.
+function likelyMode (chart, mhz) {
+  const calling = callingFrequencyAt(mhz)
+  if (calling) return calling.mode
+  const openModes = segmentsTouching(chart, mhz).pop()?.openModes ?? ['CW']
+  if (openModes.includes('phone') && !(mhz < 9 && openModes.includes('data'))) return 'SSB'
+  return openModes.includes('CW') ? 'CW' : 'DATA'
+}
+
+function explainSpill ({ mhz, signal, lowMHz, highMHz }, chart) {
+  const open = segmentsTouching(chart, lowMHz, highMHz).filter(segment => accepts(segment, signal))
+  const below = lowMHz < open[0].lowMHz
+  const reach = below ? lowMHz : highMHz
+  const edge = below ? open[0].lowMHz : open[open.length - 1].highMHz
+  const what = segmentsTouching(chart, reach).length > 0 ? 'segment' : 'band'
+  return {
+    status: 'spills',
+    label: `Spills out of ${what}`,
+    detail: `With the dial at ${formatMHz(mhz)} the signal reaches ${below ? 'down' : 'up'} to ${formatMHz(reach)}, past the ${what} edge at ${formatMHz(edge)}.`,
+    cite: '97.307(b)'
+  }
+}
+
+function explainRefusal (chart, emission, needs) {
+  const { mhz, signal, lowMHz, highMHz } = emission
+  const atDial = segmentsTouching(chart, mhz)
+  const segment = segmentsTouching(chart, (lowMHz + highMHz) / 2)[0] ?? atDial[0]
+  const open = [segment, ...atDial].find(candidate => accepts(candidate, signal))
+  const { cite } = segment.privileges[signal.kind]
+
+  if (open && tooWideFm(signal, lowMHz)) return { status: 'mode', label: 'Narrow FM only', cite: '97.307(f)(1)' }
+  if (open?.centerMHz) {
+    const detail = `Set the dial to ${formatMHz(shiftedBy(open.centerMHz, CHANNEL_DIAL_OFFSET_KHZ))} for USB and data, or ${formatMHz(open.centerMHz)} for CW.`
+    return { status: 'spills', label: 'Off channel', detail, cite: '97.303(h)(3)' }
+  }
+  if (open) return explainSpill(emission, chart)
+  if (segment.closedLabel) return { status: 'area', label: segment.closedLabel, cite }
+  if (segment.modes.length === 1) return { status: 'mode', label: segment.modes[0] === 'CW' ? 'CW only' : 'Data links only', cite }
+  if (segment.ssbOnly && signal.kind === 'phone') return { status: 'mode', label: 'SSB and CW only', cite: '97.307(f)(10)' }
+  if (needs) return { status: 'class', label: `Needs ${CLASS_NAMES[needs]}`, cite }
+  if (!segment.openModes.includes(signal.kind)) return { status: 'mode', label: `No ${signal.kind} here`, cite }
+  if (segment.modes.length > 0) return { status: 'mode', label: 'Too wide for 60 m', cite: '97.307(f)(14)' }
+  return null
+}
+
+// May this station transmit with its dial here? `mode` is as hams write it (SSB, USB, FM, DMR, CW, FT8) or empty. Gives
+//   usable, and label: a few words for a badge
+//   status: 'yours', 'spills', 'mode', 'class', 'area', 'outside' or 'noClass'
+//   needs: the lowest class above this one that could, or null
+//   cite, and where there is more to say, detail
+//   when usable: maxWatts, unit, conditions, and powerNote where the limit is below 1,500 W PEP
+export function judgeDial ({ mhz, mode, licenseClass, homeGrid }) {
+  const chart = chartFor(licenseClass, homeGrid)
+  const stated = signalOf(mode, mhz)
+  const signal = stated ?? signalOf(likelyMode(chart, mhz), mhz)
+  const emission = { mhz, signal, lowMHz: shiftedBy(mhz, signal.fromKHz), highMHz: shiftedBy(mhz, signal.toKHz) }
+
+  const segment = fittingSegment(chart, emission)
+  if (segment) {
+    const { maxWatts, unit, cite, conditions } = segment.privileges[signal.kind]
+    const onlyCw = !stated && segment.modes.length === 1 && signal.kind === 'CW'
+    const label = (onlyCw ? 'CW only' : 'Yours') + (chart.outsideRegion2 ? ' in Region 2' : '')
+    const powerNote = maxWatts < LEGAL_LIMIT.maxWatts ? formatPower(segment) : null
+    return { usable: true, status: 'yours', label, needs: null, maxWatts, unit, powerNote, cite, conditions }
+  }
+
+  if (segmentsTouching(chart, mhz).length === 0) {
+    const { cite } = privilegeAt({ mhz, licenseClass, mode: signal.kind, homeGrid })
+    return { usable: false, status: 'outside', label: 'Outside US ham bands', needs: null, cite }
+  }
+  const needs = POOLS.find(higher => classRank(higher) > classRank(licenseClass) && fittingSegment(chartFor(higher, homeGrid), emission)) ?? null
+  if (licenseClass === 'none') return { usable: false, status: 'noClass', label: 'Set your license class', needs, cite: '97.7' }
+  // Where no class could transmit, the reason that stops an Extra is the one worth telling.
+  const reason = explainRefusal(chart, emission, needs) ?? explainRefusal(chartFor('E', homeGrid), emission, null)
+  return { usable: false, needs, ...reason }
+}
