@@ -1,0 +1,54 @@
+import { useEffect, useRef } from 'react'
+import { StyleSheet } from 'react-native'
+import MapView, { Marker, PROVIDER_GOOGLE, Polyline } from 'react-native-maps'
+import { mapKey } from './config'
+
+// Android crashes when a map mounts without a key, so callers must ask first. MapPanel in src/ui/map does.
+export const hasMapKey = () => Boolean(mapKey()?.trim())
+
+const toCoordinate = ({ lat, lon }) => ({ latitude: lat, longitude: lon })
+const toNativeRegion = region => ({ ...toCoordinate(region), latitudeDelta: region.latSpan, longitudeDelta: region.lonSpan })
+const fromNativeRegion = region => ({ lat: region.latitude, lon: region.longitude, latSpan: region.latitudeDelta, lonSpan: region.longitudeDelta })
+
+// Regions are { lat, lon, latSpan, lonSpan } in degrees. The map moves when `region` changes, and the user may move it too.
+// Markers are { id, lat, lon, title, description, color }. `path` is joined by great circles.
+export function GoogleMap ({ region, markers = [], path, pathColor, dark, onLoad, onMarkerPress, onRegionChange }) {
+  const map = useRef(null)
+  const { lat, lon, latSpan, lonSpan } = region
+
+  useEffect(() => {
+    map.current?.animateToRegion(toNativeRegion({ lat, lon, latSpan, lonSpan }))
+  }, [lat, lon, latSpan, lonSpan])
+
+  return (
+    <MapView
+      ref={map}
+      testID="google-map"
+      provider={PROVIDER_GOOGLE}
+      style={StyleSheet.absoluteFill}
+      initialRegion={toNativeRegion(region)}
+      userInterfaceStyle={dark ? 'dark' : 'light'}
+      showsUserLocation={false}
+      showsMyLocationButton={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      onMapLoaded={onLoad}
+      onRegionChangeComplete={moved => onRegionChange?.(fromNativeRegion(moved))}
+    >
+      {path && <Polyline testID="map-path" geodesic coordinates={path.map(toCoordinate)} strokeColor={pathColor} strokeWidth={3} />}
+      {markers.map(marker => (
+        <Marker
+          key={marker.id}
+          testID="map-marker"
+          coordinate={toCoordinate(marker)}
+          title={marker.title}
+          description={marker.description}
+          pinColor={marker.color}
+          onPress={() => onMarkerPress?.(marker.id)}
+        />
+      ))}
+    </MapView>
+  )
+}
