@@ -1,0 +1,26 @@
+import { readArd } from '../../../src/tools/repeaters/ard.js'
+import { packList } from '../../../src/tools/repeaters/pack.js'
+import { STATE_CODES } from '../../../src/tools/repeaters/position.js'
+import { countReasons } from '../../../src/tools/repeaters/takeIn.js'
+
+export const inputs = ['src/tools/repeaters']
+
+// Pages stay text inside the bundle, so the app parses only the areas that it searches.
+async function writeStarter (rows, write) {
+  const { repeaters, rejected } = readArd(rows)
+  const ard = {
+    rows: rows.length,
+    ...countReasons(rejected),
+    states: [...new Set(rows.map(({ state }) => STATE_CODES[state]))].sort(),
+    listedOn: repeaters.map(({ listedOn }) => listedOn).sort().pop() ?? null
+  }
+  write('about.json', ard)
+  write('pages.json', await packList(repeaters, {}))
+}
+
+export async function build ({ manifest, read, write }) {
+  const files = await Promise.all(manifest.repeaters.map(read))
+  await writeStarter(files.flatMap(bytes => JSON.parse(new TextDecoder().decode(bytes))), write)
+}
+
+export const buildFallback = ({ write }) => writeStarter([], write)

@@ -1,0 +1,45 @@
+import { readAccess, readReceiveAccess } from './access.js'
+import { degreesIn, LONGEST_CALL, LONGEST_CITY, numberIn, oneLine, readListing } from './listing.js'
+import { toWholeHz } from './offsets.js'
+import { STATE_CODES } from './position.js'
+
+const SERVICES = { ares: 'ARES', races: 'RACES', skywarn: 'SKYWARN' }
+
+function accessOf ({ toneMode, ctcssTx, ctcssRx }) {
+  // The list has no field for a DCS code, and a tone beside DTCS is a leftover.
+  if (toneMode === 'DTCS') return { unreadTone: toneMode }
+  const sent = ctcssTx ?? (toneMode === 'TSQL' ? ctcssRx : null)
+  return sent == null && toneMode ? { unreadTone: toneMode } : { ...readAccess(sent), ...readReceiveAccess(ctcssRx) }
+}
+
+function notesOf (row) {
+  const services = Object.keys(SERVICES).filter(key => row[key]).map(key => SERVICES[key])
+  return [row.county && `${row.county} County`, services.length > 0 && `Used by ${services.join(', ')}`].filter(Boolean).join('\n')
+}
+
+function readRow (row) {
+  const outputMHz = toWholeHz(numberIn(row.outputFrequency))
+  // The offset cell is unsigned and sometimes wrong; the input is not.
+  const offsetMHz = toWholeHz(numberIn(row.inputFrequency) - outputMHz)
+  return {
+    id: `ard-${String(row.repeaterId).slice(0, 13)}`,
+    call: oneLine(row.callsign, LONGEST_CALL).toUpperCase(),
+    outputMHz,
+    offsetMHz: Number.isFinite(offsetMHz) ? offsetMHz : null,
+    toneHz: null,
+    mode: 'FM',
+    lat: degreesIn(row.latitude),
+    lon: degreesIn(row.longitude),
+    city: [oneLine(row.nearestCity, LONGEST_CITY), STATE_CODES[row.state]].filter(Boolean).join(', '),
+    notes: notesOf(row),
+    source: 'ard',
+    modeAssumed: true,
+    listedOn: row.updatedDate?.slice(0, 10),
+    ...accessOf(row),
+    ...(row.isOperational === false && { offAir: true }),
+    ...(row.isOpen === false && { restriction: 'Not listed as open' })
+  }
+}
+
+// Takes the rows of the Amateur Repeater Directory, which names no modes. Gives { repeaters, rejected }.
+export const readArd = rows => readListing(rows, readRow)

@@ -1,0 +1,56 @@
+import { formatMHz } from '../format.js'
+import { explainUnreadTone } from './access.js'
+import { channelOf, describeAccess, describeOffset, describeTone } from './channel.js'
+import { SOURCE_NAMES } from './listing.js'
+import { listingsOf } from './merge.js'
+import { formatOffset, inputOf, isCrossBand, usualOffset } from './offsets.js'
+import { isInUnitedStates } from './position.js'
+
+// A list that is silent on a setting does not disagree with one that gives it.
+const STATED = {
+  offset: listing => listing.offsetMHz ? describeOffset(listing) : null,
+  tone: listing => listing.toneHz || listing.dcs || listing.noTone || listing.unreadTone ? describeTone(listing) : null,
+  'color code': listing => listing.colorCode == null ? null : `CC ${listing.colorCode}`
+}
+
+// [{ setting, values: [{ text, source }] }] for each setting on which the lists differ.
+export function disagreementsOf (repeater) {
+  if (!repeater.listings) return []
+  return Object.entries(STATED).flatMap(([setting, stated]) => {
+    const values = new Map()
+    for (const listing of listingsOf(repeater)) {
+      const text = stated(listing)
+      if (text) values.set(text + listing.source, { text, source: SOURCE_NAMES[listing.source] })
+    }
+    const all = [...values.values()]
+    return all.some(({ text }) => text !== all[0].text) ? [{ setting, values: all }] : []
+  })
+}
+
+function offsetCaution (repeater) {
+  const usual = repeater.lat == null || isInUnitedStates(repeater) ? usualOffset(repeater.outputMHz) : null
+  const hint = usual == null ? '' : ` The usual offset on this frequency is ${formatOffset(usual)} MHz.`
+  const { inputDoubt } = channelOf(repeater)
+  if (inputDoubt) return inputDoubt + hint
+  if (repeater.receiveOnly || repeater.source === 'own') return null
+  if (repeater.offsetMHz === 0) return `It may be a simplex node, or the list may lack the offset.${hint}`
+  if (isCrossBand(repeater)) return `Cross-band: you transmit on ${formatMHz(inputOf(repeater))} MHz, in another band.`
+  return usual != null && usual !== repeater.offsetMHz ? `This is as listed.${hint}` : null
+}
+
+function toneCaution (repeater) {
+  const { send, unreadTone } = channelOf(repeater)
+  if (unreadTone) return send ? `Listed as “${unreadTone}”.` : explainUnreadTone(unreadTone)
+  if (send) return send.toneHz && repeater.dcs ? `${describeAccess({ dcs: repeater.dcs })} works too.` : null
+  if (repeater.burstHz) return 'Send the burst to open it.'
+  return repeater.noTone ? null : 'It may still need one. If it does not answer, scan its output for a tone or ask its owner.'
+}
+
+function modeCaution ({ mode, modeAssumed, notedMode, toneHz }) {
+  if (notedMode) return `The list’s notes also say ${notedMode}.`
+  if (modeAssumed && !toneHz) return 'This list names no modes. Most are FM, but one without a tone may be digital.'
+  return mode ? null : 'The list names no mode. Try FM.'
+}
+
+// What to know about each setting before trusting it, or null.
+export const cautionsOf = repeater => ({ offset: offsetCaution(repeater), tone: toneCaution(repeater), mode: modeCaution(repeater) })

@@ -1,0 +1,60 @@
+import { judgeDial } from '../bands/verdict.js'
+import { readAccess } from './access.js'
+import { readModes } from './modes.js'
+import { formatOffset, inputDoubt, inputOf } from './offsets.js'
+import { dcsOf, formatTone, isCtcssTone } from './tones.js'
+
+const checkedDcs = dcs => dcs ? dcsOf(String(dcs).replace(/\D/g, ''), /[IR]$/.test(dcs)) : null
+
+// Only a tone or code that exists gets through, wherever the repeater came from.
+function sentAccess ({ toneHz, dcs, unreadTone }) {
+  const read = isCtcssTone(toneHz) ? { toneHz } : readAccess(toneHz)
+  const code = checkedDcs(dcs) ?? read.dcs
+  return {
+    send: read.toneHz ? { toneHz: read.toneHz } : code ? { dcs: code } : null,
+    unreadTone: read.unreadTone ?? unreadTone ?? (dcs && !code ? String(dcs) : null)
+  }
+}
+
+// The settings for a radio. The row, the card and the CHIRP file all come from here, so they cannot differ.
+export function channelOf (repeater) {
+  const doubt = inputDoubt(repeater)
+  const receiveDcs = checkedDcs(repeater.receiveDcs)
+  return {
+    receiveMHz: repeater.outputMHz,
+    transmitMHz: doubt || repeater.receiveOnly ? null : inputOf(repeater),
+    inputDoubt: repeater.receiveOnly ? null : doubt,
+    ...sentAccess(repeater),
+    squelch: isCtcssTone(repeater.receiveToneHz) ? { toneHz: repeater.receiveToneHz } : receiveDcs ? { dcs: receiveDcs } : null
+  }
+}
+
+// The mode that a radio would work it in: analog where there is a choice.
+export const workingMode = ({ mode }) => readModes(mode)[0] ?? 'FM'
+
+export const dialModeOf = repeater => workingMode(repeater).replace('NFM', 'FM')
+
+// Judged on the input, since that is where the user transmits.
+export function classMayTransmit (repeater, { licenseClass, homeGrid }) {
+  return judgeDial({ mhz: inputOf(repeater), mode: dialModeOf(repeater), licenseClass, homeGrid }).usable
+}
+
+export const describeAccess = ({ toneHz, dcs }) => toneHz ? `${formatTone(toneHz)} Hz` : `DCS ${dcs}`
+
+const CODE_LABELS = { colorCode: 'CC', nac: 'NAC', ran: 'RAN', can: 'CAN' }
+
+export const digitalCodesOf = repeater => Object.keys(CODE_LABELS).filter(field => repeater[field] != null).map(field => `${CODE_LABELS[field]} ${repeater[field]}`)
+
+export function describeOffset ({ offsetMHz, source }) {
+  if (!Number.isFinite(offsetMHz)) return 'Offset unreadable'
+  if (offsetMHz === 0) return source === 'hearham' || source === 'ard' ? 'No offset listed' : 'Simplex'
+  return `${formatOffset(offsetMHz)} MHz`
+}
+
+export function describeTone (repeater) {
+  const { send, unreadTone } = sentAccess(repeater)
+  if (send) return describeAccess(send)
+  if (unreadTone) return `Tone “${unreadTone}”?`
+  if (repeater.burstHz) return `${repeater.burstHz} Hz burst`
+  return repeater.noTone ? 'No tone' : 'No tone listed'
+}

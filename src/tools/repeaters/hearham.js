@@ -1,0 +1,67 @@
+import { readAccess, readReceiveAccess } from './access.js'
+import { clipped, degreesIn, LONGEST_CALL, LONGEST_CITY, LONGEST_NOTES, numberIn, oneLine, readListing } from './listing.js'
+import { joinModes, readModes } from './modes.js'
+import { tidyCity } from './position.js'
+
+const ENTITIES = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'", nbsp: ' ', ndash: '–', mdash: '—', rsquo: '’', deg: '°' }
+const MODE_OF_CODE = { colorCode: 'DMR', nac: 'P25', ran: 'NXDN', can: 'M17' }
+const NODE_NETWORKS = { irlp: 'IRLP', allstar: 'AllStar', echolink: 'EchoLink', dmr: 'DMR ID' }
+
+function decodeEntity (entity, name) {
+  if (name[0] !== '#') return ENTITIES[name.toLowerCase()] ?? entity
+  const codePoint = Number(name.slice(1).replace(/^x/i, '0x'))
+  return codePoint > 0 && codePoint <= 0x10ffff ? String.fromCodePoint(codePoint) : entity
+}
+
+function plainText (description) {
+  let text = String(description ?? '').slice(0, 4 * LONGEST_NOTES)
+  if (text.includes('<')) text = text.replace(/<(br|\/p|\/div|\/li)\s*\/?>/gi, '\n').replace(/<\/?[a-z]+( [^<>]*)?\/?>/gi, '')
+  if (text.includes('&')) text = text.replace(/&(#?\w+);/g, decodeEntity)
+  return clipped(text.split('\n').map(line => line.trim()).filter(Boolean).join('\n'), LONGEST_NOTES)
+}
+
+// A few hundred spellings fill 25,000 rows, so each is read once.
+function remembering (read) {
+  const answers = new Map()
+  return cell => answers.get(cell) ?? answers.set(cell, read(cell)).get(cell)
+}
+
+function rowReader () {
+  const [accessIn, receiveAccessIn, modesIn] = [readAccess, readReceiveAccess, readModes].map(remembering)
+  const modeOf = remembering(words => joinModes(readModes(words)))
+
+  return row => {
+    const access = accessIn(row.encode)
+    const offsetHz = numberIn(row.offset)
+    const notes = plainText(row.description)
+    // A color code or NAC proves its mode, whatever the mode cell says.
+    let modeWords = String(row.mode ?? '')
+    for (const field in access) if (MODE_OF_CODE[field]) modeWords += ` ${MODE_OF_CODE[field]}`
+
+    const repeater = Object.assign({
+      id: `hearham-${oneLine(row.id, 20)}`,
+      call: oneLine(row.callsign, LONGEST_CALL).toUpperCase(),
+      outputMHz: Math.round(numberIn(row.frequency)) / 1e6,
+      offsetMHz: Number.isFinite(offsetHz) ? Math.round(offsetHz) / 1e6 : null,
+      toneHz: null,
+      mode: modeOf(modeWords),
+      lat: degreesIn(row.latitude),
+      lon: degreesIn(row.longitude),
+      city: tidyCity(oneLine(row.city, LONGEST_CITY)),
+      notes,
+      source: 'hearham'
+    }, access, receiveAccessIn(row.decode))
+
+    if (numberIn(row.operational) === 0) repeater.offAir = true
+    if (row.restriction && oneLine(row.restriction, LONGEST_CITY)) repeater.restriction = oneLine(row.restriction, LONGEST_CITY)
+    const network = row.internet_node && NODE_NETWORKS[String(row.group).toLowerCase()]
+    if (network) repeater.node = `${network} ${oneLine(row.internet_node, 20)}`
+    const stationType = notes.includes('Station type: ') && notes.match(/Station type: (.*)/)[1]
+    const notedMode = stationType && modesIn(stationType).find(mode => !repeater.mode.includes(mode))
+    if (notedMode) repeater.notedMode = notedMode
+    return repeater
+  }
+}
+
+// Takes the rows of hearham.com's list. Gives { repeaters, rejected }.
+export const readHearham = rows => readListing(rows, rowReader())

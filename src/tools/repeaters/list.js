@@ -1,0 +1,58 @@
+import { EARTH_RADIUS_KM, RADIANS } from '../geo/greatCircle.js'
+import { areaPage, decodeArea, foldTown, shelfPages, townShelf } from './pages.js'
+import { STATE_CODES } from './position.js'
+
+const MOST_TOWNS = 20
+
+const degreesApart = (one, other) => 180 - Math.abs(Math.abs(one - other) - 180)
+
+// Never more than the true distance to any point within the bounds.
+function leastKm ({ lat, lon }, cosLat, bounds) {
+  const north = Math.max(bounds[0] - lat, lat - bounds[1], 0) * RADIANS
+  const turn = lon >= bounds[2] && lon <= bounds[3] ? 0 : Math.min(degreesApart(lon, bounds[2]), degreesApart(lon, bounds[3]), 90)
+  return EARTH_RADIUS_KM * Math.max(north, Math.asin(cosLat * Math.sin(turn * RADIANS)))
+}
+
+// "eugene oregon" is listed as "eugene or".
+const withStateCode = folded => Object.entries(STATE_CODES).filter(([name]) => folded.endsWith(` ${name.toLowerCase()}`))
+  .map(([name, code]) => folded.slice(0, -name.length) + code.toLowerCase())
+
+// Reads a packed list through `readPages(names)`, which gives their texts, and keeps the pages that it has opened.
+export async function openList (readPages) {
+  const { areas, shelves, ...facts } = JSON.parse((await readPages(['index']))[0])
+  const opened = new Map()
+
+  async function pages (names, decode) {
+    const missing = names.filter(name => !opened.has(name))
+    if (missing.length) (await readPages(missing)).forEach((text, at) => opened.set(missing[at], decode(text)))
+    return names.map(name => opened.get(name))
+  }
+  const shelf = async name => (await pages(shelfPages(name, shelves[name]), JSON.parse)).flat()
+
+  return {
+    facts,
+
+    areasFrom (center) {
+      const cosLat = center && Math.cos(center.lat * RADIANS)
+      return areas.map((bounds, area) => ({ area, km: center ? leastKm(center, cosLat, bounds) : 0 }))
+    },
+
+    // One array of repeaters for each area.
+    repeatersIn: some => pages(some.map(({ area }) => areaPage(area)), decodeArea),
+
+    async areasWithCall (part) {
+      return new Set((await shelf('calls')).filter(entry => entry[1].includes(part)).map(entry => entry[0]))
+    },
+
+    async findTowns (typed) {
+      const folded = foldTown(typed)
+      if (!folded) return []
+      const starts = [folded, ...withStateCode(folded)]
+      return (await shelf(townShelf(folded)))
+        .filter(town => starts.some(start => town[0].startsWith(start)))
+        .sort((one, other) => other[4] - one[4])
+        .slice(0, MOST_TOWNS)
+        .map(([, name, lat, lon, count]) => ({ name, lat, lon, count }))
+    }
+  }
+}

@@ -1,0 +1,88 @@
+import { groupBy } from '../collections.js'
+import { distanceKm } from '../geo/greatCircle.js'
+import { joinModes } from './modes.js'
+import { inputDoubt, usualOffset } from './offsets.js'
+
+// One list gives the town and another the mountain above it. Farther apart, they are sites of a linked system.
+const SAME_SITE_KM = 40
+const SAME_SITE_WITHOUT_CALL_KM = 1
+const MOST_LISTINGS = 8
+
+const TONE_FIELDS = ['toneHz', 'dcs', 'noTone', 'burstHz', 'unreadTone', 'receiveToneHz', 'receiveDcs']
+const CODE_FIELDS = ['colorCode', 'nac', 'ran', 'can']
+const LISTING_FIELDS = ['source', 'listedOn', 'offsetMHz', 'toneHz', 'dcs', 'noTone', 'unreadTone', 'colorCode', 'offAir']
+
+function picked (repeater, fields) {
+  const some = {}
+  for (const field of fields) if (repeater[field] != null) some[field] = repeater[field]
+  return some
+}
+
+// What each list says of this repeater.
+export const listingsOf = repeater => repeater.listings ?? [picked(repeater, LISTING_FIELDS)]
+
+// W1AW, W1AW/R and "W1AW-L HUB" are one station, but "H-TAC1" is a name of its own.
+const stationOf = call => call.toUpperCase().match(/^[A-Z0-9]{1,2}\d[A-Z]{1,4}\b/)?.[0] ?? call.toUpperCase()
+
+export const channelKey = ({ call, outputMHz }) => `${stationOf(call)} ${outputMHz}`
+
+export const isSameSite = (one, other) => distanceKm(one, other) <= (one.call ? SAME_SITE_KM : SAME_SITE_WITHOUT_CALL_KM)
+
+const bestBy = (group, score) => group.reduce((best, repeater) => score(repeater) > score(best) ? repeater : best)
+
+// Between two good values, a station on the air wins, then the list that dates its rows.
+const trust = repeater => (repeater.offAir ? 0 : 2) + (repeater.listedOn ? 1 : 0)
+const offsetScore = repeater => trust(repeater) + (inputDoubt(repeater) ? 0 : repeater.offsetMHz === usualOffset(repeater.outputMHz) ? 30 : repeater.offsetMHz ? 20 : 10)
+const toneScore = repeater => trust(repeater) + (repeater.toneHz || repeater.dcs ? 30 : repeater.noTone || repeater.burstHz ? 20 : repeater.unreadTone ? 10 : 0)
+
+const distinct = values => [...new Set(values)].filter(Boolean)
+
+function mergedMode (group) {
+  // A list without modes still shows that a repeater is analog when it gives a tone.
+  const known = group.filter(repeater => !repeater.modeAssumed || repeater.toneHz)
+  const mode = joinModes(known.flatMap(repeater => repeater.mode.split('/')))
+  return mode && group.some(repeater => !repeater.modeAssumed) ? { mode } : picked(bestBy(group, repeater => repeater.mode.length), ['mode', 'modeAssumed'])
+}
+
+function merged (group) {
+  const main = bestBy(group, trust)
+  const firstWith = field => picked([main, ...group].find(repeater => repeater[field] != null) ?? main, [field])
+  const listings = distinct(group.flatMap(listingsOf).map(listing => JSON.stringify(listing))).slice(0, MOST_LISTINGS)
+  return Object.assign(
+    picked(main, ['id', 'call', 'outputMHz', 'lat', 'lon', 'city', 'source', 'listedOn', 'offAir']),
+    {
+      offsetMHz: bestBy(group, offsetScore).offsetMHz,
+      toneHz: null,
+      notes: distinct(group.flatMap(repeater => repeater.notes.split('\n'))).slice(0, 30).join('\n'),
+      listings: listings.map(listing => JSON.parse(listing))
+    },
+    picked(bestBy(group, toneScore), TONE_FIELDS),
+    mergedMode(group),
+    ...[...CODE_FIELDS, 'restriction', 'node', 'notedMode'].map(firstWith)
+  )
+}
+
+function groupsBySite (sameChannel) {
+  const groups = []
+  for (const repeater of sameChannel) {
+    const group = groups.find(([first]) => isSameSite(first, repeater))
+    if (group) group.push(repeater)
+    else groups.push([repeater])
+  }
+  return groups
+}
+
+// Joins entries with the same call and output that lie close together. `duplicates` are the entries that went into another.
+export function mergeDuplicates (entries) {
+  const repeaters = []
+  const duplicates = []
+  for (const sameOutput of groupBy(entries, entry => entry.outputMHz).values()) {
+    for (const sameChannel of groupBy(sameOutput, entry => stationOf(entry.call)).values()) {
+      for (const group of sameChannel.length === 1 ? [sameChannel] : groupsBySite(sameChannel)) {
+        repeaters.push(group.length === 1 ? group[0] : merged(group))
+        for (let at = 1; at < group.length; at++) duplicates.push(group[at])
+      }
+    }
+  }
+  return { repeaters, duplicates }
+}

@@ -1,0 +1,59 @@
+import { bandOf } from '../bands/bandOf.js'
+import { formatMHz } from '../format.js'
+import { isInUnitedStates } from './position.js'
+
+// The bands that hold repeaters, each with the smallest split in real use. Less than that is a slipped digit or unit.
+const SMALLEST_SPLIT_MHZ = { '10m': 0.1, '6m': 0.2, '4m': 0.2, '2m': 0.4, '1.25m': 1, '70cm': 1, '33cm': 10, '23cm': 5, '13cm': 5, '9cm': 5, '6cm': 5, '3cm': 5 }
+const SMALLEST_CROSS_BAND_MHZ = 20
+const HALF_CHANNEL_MHZ = 0.004
+
+// [lowest output, highest output, offset], from the ARRL band plan with its common regional extensions.
+const USUAL_OFFSETS = [
+  [29.61, 29.7, -0.1], [51.62, 51.98, -0.5], [52.55, 52.98, -0.5], [53.01, 53.49, -1], [53.5, 53.99, -0.5],
+  [145.1, 145.5, -0.6], [146.61, 146.995, -0.6], [147, 147.39, 0.6], [223.85, 224.98, -1.6],
+  [440, 444.995, 5], [447, 449.995, -5], [927, 927.075, -25], [927.125, 928, -25], [1282, 1288, -12], [1290, 1294, -20]
+]
+
+// 47 CFR 97.205(b)
+const CLOSED_TO_REPEATERS = [[28, 29.5], [50, 51], [144, 144.5], [145.5, 146], [222, 222.15], [431, 433], [435, 438]]
+
+export const toWholeHz = mhz => Math.round(mhz * 1e6) / 1e6
+
+export const inputOf = ({ outputMHz, offsetMHz }) => toWholeHz(outputMHz + offsetMHz)
+
+export const isRepeaterBand = band => band in SMALLEST_SPLIT_MHZ
+
+export const usualOffset = outputMHz => USUAL_OFFSETS.find(([low, high]) => outputMHz >= low && outputMHz <= high)?.[2] ?? null
+
+export const formatOffset = mhz => `${mhz < 0 ? '−' : '+'}${Math.abs(toWholeHz(mhz))}`
+
+export const isCrossBand = repeater => Math.abs(repeater.offsetMHz) >= SMALLEST_CROSS_BAND_MHZ && bandOf(inputOf(repeater)) !== bandOf(repeater.outputMHz)
+
+// Why nobody should transmit on this repeater's input as it stands, or null.
+export function inputDoubt (repeater) {
+  const { outputMHz, offsetMHz } = repeater
+  const band = bandOf(outputMHz)
+  if (!band) return `${formatMHz(outputMHz)} MHz is not an amateur frequency.`
+  if (!Number.isFinite(offsetMHz)) return 'The offset is missing or is not a number.'
+
+  const input = inputOf(repeater)
+  if (bandOf(input - HALF_CHANNEL_MHZ) !== bandOf(input + HALF_CHANNEL_MHZ)) return `The input, ${formatMHz(input)} MHz, is on the edge of the band, so a signal would spill out.`
+  if (offsetMHz === 0) return null
+
+  const size = Math.abs(offsetMHz)
+  const offset = () => `An offset of ${formatOffset(offsetMHz)} MHz`
+  if (bandOf(size) === band) return `${offset()} looks like the input frequency in the wrong place.`
+  if (size < SMALLEST_SPLIT_MHZ[band]) {
+    return bandOf(size * 1000) === band
+      ? `${offset()} looks like the input, ${formatMHz(size * 1000)} MHz, in the wrong place.`
+      : `${offset()} is too small for this band: a digit or unit has slipped.`
+  }
+  const inputBand = bandOf(input)
+  if (inputBand !== band && !(isRepeaterBand(inputBand) && size >= SMALLEST_CROSS_BAND_MHZ)) {
+    return `${offset()} puts the input at ${formatMHz(input)} MHz, outside the band.`
+  }
+  if (CLOSED_TO_REPEATERS.some(([low, high]) => input > low && input < high) && isInUnitedStates(repeater)) {
+    return `${offset()} puts the input at ${formatMHz(input)} MHz, where US repeaters are not allowed.`
+  }
+  return null
+}

@@ -1,0 +1,14 @@
+import { channelKey, isSameSite, listingsOf } from './merge.js'
+import { hasPosition } from './position.js'
+
+export const isSameRepeater = (own, listed) => channelKey(own) === channelKey(listed) && (!hasPosition(own) || isSameSite(own, listed))
+
+// A saved copy keeps its own settings. This adds what the list says now, so that the card can show a change.
+export function besideListed (own, listed) {
+  if (!listed) return own
+  const [asSaved] = listingsOf({ ...own, listings: null, source: 'own' })
+  const listings = listingsOf(listed)
+  const isStillListed = listings.some(({ offsetMHz }) => offsetMHz === asSaved.offsetMHz) &&
+    ['toneHz', 'dcs', 'colorCode'].every(field => listings.some(listing => listing[field] === asSaved[field]))
+  return { ...own, listings: isStillListed && own.source !== 'own' ? listings : [asSaved, ...listings] }
+}

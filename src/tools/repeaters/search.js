@@ -1,0 +1,87 @@
+import { chunked, groupBy } from '../collections.js'
+import { distanceKm } from '../geo/greatCircle.js'
+import { filterTest, readQuery } from './filters.js'
+import { hasPosition } from './position.js'
+import { isSameRepeater } from './saved.js'
+
+const NEAREST_BEYOND = 5
+const AREAS_PER_STEP = 4
+// A look past the radius stops here, so that a search for what does not exist cannot open the whole list.
+const MOST_AREAS_BEYOND = 24
+const SHORTEST_WORLDWIDE_CALL = 3
+
+const ORDERS = {
+  distance: (one, other) => one.km - other.km || one.repeater.outputMHz - other.repeater.outputMHz,
+  frequency: (one, other) => one.repeater.outputMHz - other.repeater.outputMHz || one.km - other.km
+}
+
+// Finds the saved copy of a listed repeater.
+function savedFinder (saved) {
+  const byOutput = groupBy(saved, repeater => repeater.outputMHz)
+  return listed => byOutput.get(listed.outputMHz)?.find(own => isSameRepeater(own, listed))
+}
+
+// Gathers { repeater, km, saved, listed } from areas of the list. A saved repeater stands in for its listed twin.
+function collector ({ center, query, saved }) {
+  const savedTwinOf = savedFinder(saved)
+  const twins = new Map()
+  const listed = []
+  const kmTo = place => center ? distanceKm(center, place) : null
+  return {
+    add (areas) {
+      for (const repeaters of areas) {
+        for (let at = 0; at < repeaters.length; at++) {
+          const repeater = repeaters[at]
+          const own = saved.length > 0 && savedTwinOf(repeater)
+          const isFirstTwin = own && !twins.has(own)
+          if (isFirstTwin) twins.set(own, repeater)
+          else if (!query || query.matches(repeater)) listed.push({ repeater, km: kmTo(repeater) })
+        }
+      }
+    },
+    all: () => listed.concat(saved.filter(own => !query || query.matches(own)).map(own => {
+      const twin = twins.get(own)
+      const repeater = hasPosition(own) || !twin ? own : { ...own, lat: twin.lat, lon: twin.lon, city: own.city || twin.city }
+      return { repeater, km: hasPosition(repeater) ? kmTo(repeater) : null, saved: true, listed: twin }
+    }))
+  }
+}
+
+const nearestAreas = areas => areas.sort((one, other) => one.km - other.km).slice(0, MOST_AREAS_BEYOND)
+
+async function nearestBeyond (list, areas, found, { radiusKm, passes }) {
+  const nearest = () => found.all().filter(({ km, repeater }) => km > radiusKm && passes(repeater)).sort(ORDERS.distance).slice(0, NEAREST_BEYOND)
+  for (const step of chunked(nearestAreas(areas), AREAS_PER_STEP)) {
+    if (nearest()[NEAREST_BEYOND - 1]?.km <= step[0].km) break
+    found.add(await list.repeatersIn(step))
+  }
+  return nearest()
+}
+
+// Gives `results` in order, how many the filters have `hidden`, the nearest `beyond` the radius when there are no results,
+// and how many saved repeaters are `unplaced`. A call is looked for `everywhere`, and needs no center.
+export async function searchRepeaters (list, { center, radiusKm, text = '', sort = 'distance', filters, station, saved = [] }) {
+  const query = readQuery(text)
+  const everywhere = query?.call?.length >= SHORTEST_WORLDWIDE_CALL
+  if (!center && !everywhere) return null
+
+  const passes = filterTest(filters, station)
+  const found = collector({ center, query, saved })
+  const areas = list.areasFrom(center)
+  const withCall = everywhere && await list.areasWithCall(query.call)
+  const reached = everywhere ? areas.filter(({ area }) => withCall.has(area)) : areas.filter(({ km }) => km <= radiusKm)
+  found.add(await list.repeatersIn(everywhere ? nearestAreas(reached) : reached))
+
+  const all = found.all()
+  const inReach = everywhere ? all : all.filter(({ km }) => km == null ? query : km <= radiusKm)
+  const results = inReach.filter(({ repeater }) => passes(repeater)).sort(ORDERS[sort])
+  const placeless = sort === 'distance' && center ? results.filter(({ km }) => km == null) : []
+  return {
+    results: placeless.length ? results.filter(({ km }) => km != null).concat(placeless) : results,
+    hidden: inReach.length - results.length,
+    beyond: results.length || everywhere ? [] : await nearestBeyond(list, areas.filter(({ km }) => km > radiusKm), found, { radiusKm, passes }),
+    unplaced: query || saved.length === 0 ? 0 : all.filter(({ km }) => km == null).length,
+    everywhere,
+    hasMore: everywhere && reached.length > MOST_AREAS_BEYOND
+  }
+}

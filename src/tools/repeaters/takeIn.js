@@ -1,0 +1,54 @@
+import { formatNumber } from '../format.js'
+import { readHearham } from './hearham.js'
+import { mergeInSlices, packList, ROWS_PER_SLICE } from './pack.js'
+
+// The list has only ever grown. One that lost over a quarter of its usable rows is a fault at the source.
+const LEAST_SHARE_OF_PREVIOUS = 0.75
+
+export class BadList extends Error {}
+
+export function parseHearhamList (text) {
+  let rows
+  try {
+    rows = JSON.parse(text)
+  } catch {
+    throw new BadList(text.trimStart().startsWith('[')
+      ? 'The download was cut off before its end.'
+      : 'A web page or other text came back in place of the list. A Wi-Fi network may want you to sign in.')
+  }
+  if (!Array.isArray(rows)) throw new BadList('hearham.com answered with something other than its list.')
+  return rows
+}
+
+export function countReasons (rejected, counts = { notAmateur: 0, noPosition: 0, unreadable: 0, duplicate: 0 }) {
+  for (const { reason } of rejected) counts[reason]++
+  return counts
+}
+
+// Merges a download with the starter list and packs both. It empties `rows` as it goes, to free their memory.
+export async function takeInHearham (rows, { starter, previousUsable = 0, pause }) {
+  const hearham = { rows: rows.length, ...countReasons([]) }
+  const entries = []
+  const ids = new Set()
+  while (rows.length) {
+    const { repeaters, rejected } = readHearham(rows.splice(-ROWS_PER_SLICE))
+    countReasons(rejected, hearham)
+    for (const repeater of repeaters) {
+      if (ids.has(repeater.id)) repeater.id += `-${entries.length}`
+      ids.add(repeater.id)
+      entries.push(repeater)
+    }
+    await pause()
+  }
+
+  hearham.usable = entries.length + hearham.duplicate
+  if (hearham.usable === 0) throw new BadList('hearham.com sent a list with no usable repeaters.')
+  if (hearham.usable < previousUsable * LEAST_SHARE_OF_PREVIOUS) {
+    throw new BadList(`hearham.com sent ${formatNumber(hearham.usable)} repeaters where it had ${formatNumber(previousUsable)}, which looks like a fault at its end.`)
+  }
+
+  const all = starter.concat(entries)
+  const repeaters = await mergeInSlices(all, pause)
+  hearham.duplicate += all.length - repeaters.length
+  return packList(repeaters, { hearham }, pause)
+}
