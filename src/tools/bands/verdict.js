@@ -43,7 +43,7 @@ function likelyMode (chart, mhz) {
 }
 
 function explainSpill ({ mhz, signal, lowMHz, highMHz }, chart) {
-  const open = segmentsTouching(chart, lowMHz, highMHz).filter(segment => accepts(segment, signal))
+  const open = segmentsTouching(chart, Math.min(mhz, lowMHz), highMHz).filter(segment => accepts(segment, signal))
   const below = lowMHz < open[0].lowMHz
   const reach = below ? lowMHz : highMHz
   const edge = below ? open[0].lowMHz : open[open.length - 1].highMHz

@@ -1,0 +1,66 @@
+import { callingFrequenciesOf } from './customs.js'
+
+const STEPS_MHZ = [0.00001, 0.0001, 0.0005, 0.001, 0.005, 0.025, 0.1, 1, 10, 1000, 10000]
+const MOST_STEPS = 2000
+const EDGE_PULL = 7
+const CALLING_PULL = 4
+
+// The cursor's scale on one band. Stops are the edges and calling frequencies, and pull the cursor from a few points away.
+export function tuningScale (band, edges) {
+  const { lowMHz, highMHz } = band
+  const calling = callingFrequenciesOf(band.id).map(({ mhz }) => mhz).filter(mhz => !edges.includes(mhz))
+  const stops = [...edges.map(mhz => ({ mhz, pull: EDGE_PULL })), ...calling.map(mhz => ({ mhz, pull: CALLING_PULL }))]
+  const finest = lowMHz > 5 && lowMHz < 6 ? 0.0005 : lowMHz > 1 ? 0.001 : 0
+  const stepMHz = STEPS_MHZ.find(step => step >= finest && (highMHz - lowMHz) / step <= MOST_STEPS)
+  return { lowMHz, highMHz, stepMHz, stops: stops.sort((a, b) => a.mhz - b.mhz) }
+}
+
+export function fractionOf ({ lowMHz, highMHz }, mhz) {
+  'worklet'
+  return Math.min(1, Math.max(0, (mhz - lowMHz) / (highMHz - lowMHz)))
+}
+
+function onScale ({ lowMHz, highMHz, stepMHz }, steps) {
+  'worklet'
+  return Math.min(highMHz, Math.max(lowMHz, Math.round(steps * stepMHz * 1e6) / 1e6))
+}
+
+// The frequency under a finger `x` points along a scale that is `width` points wide.
+export function frequencyAt (scale, x, width) {
+  'worklet'
+  let nearest = null
+  let nearestAway = Infinity
+  for (const stop of scale.stops) {
+    const away = Math.abs(fractionOf(scale, stop.mhz) * width - x)
+    if (away <= stop.pull && away < nearestAway) {
+      nearest = stop.mhz
+      nearestAway = away
+    }
+  }
+  return nearest ?? onScale(scale, Math.round((scale.lowMHz + x / width * (scale.highMHz - scale.lowMHz)) / scale.stepMHz))
+}
+
+// `direction` is 1 or -1.
+export function nextStep (scale, mhz, direction) {
+  const steps = Math.round(mhz * 1e6) / Math.round(scale.stepMHz * 1e6)
+  return onScale(scale, direction > 0 ? Math.floor(steps) + 1 : Math.ceil(steps) - 1)
+}
+
+export function nextStop ({ stops, lowMHz, highMHz }, mhz, direction) {
+  const ahead = stops.filter(stop => (stop.mhz - mhz) * direction > 0)
+  return direction > 0 ? ahead[0]?.mhz ?? highMHz : ahead.pop()?.mhz ?? lowMHz
+}
+
+// Spreads labels ({ center, width }) over rows so that none overlap or leave the scale. One that fits no row is left out.
+export function staggerLabels (labels, { width, rows, overhang, gap }) {
+  const taken = Array.from({ length: rows }, () => [])
+  const endsFirst = [labels[0], labels[labels.length - 1], ...labels.slice(1, -1)]
+  return endsFirst.flatMap(label => {
+    const left = Math.min(width + overhang - label.width, Math.max(-overhang, label.center - label.width / 2))
+    const row = taken.findIndex(others => others.every(other => left >= other.left + other.width + gap || left + label.width + gap <= other.left))
+    if (row < 0) return []
+    const placed = { ...label, left, row }
+    taken[row].push(placed)
+    return placed
+  })
+}

@@ -1,0 +1,62 @@
+import { geoArea, geoAzimuthalEquidistant, geoDistance, geoGraticule, geoInterpolate, geoPath } from 'd3-geo'
+import { feature, mesh } from 'topojson-client'
+import world from 'world-atlas/countries-110m.json' with { type: 'json' }
+import { EARTH_RADIUS_KM, RADIANS } from './greatCircle.js'
+import { gridCorners, toLonLat } from './gridSquare.js'
+
+const CLOSE_UP_DEGREES = 30
+const COARSE_STEP_DEGREES = 2.5
+
+function thinned (ring) {
+  const kept = [ring[0]]
+  for (const [lon, lat] of ring) {
+    const [lastLon, lastLat] = kept[kept.length - 1]
+    if (Math.hypot((lon - lastLon) * Math.cos(lat * RADIANS), lat - lastLat) >= COARSE_STEP_DEGREES) kept.push([lon, lat])
+  }
+  return [...kept, ring[0]]
+}
+
+const SHORES = feature(world, world.objects.land).features[0].geometry.coordinates
+const BORDERS = mesh(world, world.objects.countries, (one, other) => one !== other).coordinates
+// A wide view needs a fifth of the points. Thinning can turn an islet inside out, which d3 would fill as the whole globe.
+const COARSE_SHORES = SHORES.map(([outline]) => [thinned(outline)])
+  .filter(coordinates => coordinates[0].length > 3 && geoArea({ type: 'Polygon', coordinates }) < Math.PI)
+const FIELD_LINES = geoGraticule().extent([[-180, -80], [180, 80.001]]).step([20, 10]).precision(10)()
+
+const SHORTEST_VIEW_KM = 1200
+const PATH_SHARE_OF_VIEW = 0.72
+const LONGEST_BORDER_DEGREES = 45
+const ISLAND_POINTS = 300
+const LARGEST_CLIP_DEGREES = 150
+
+const square = grid => ({ type: 'Polygon', coordinates: [[...gridCorners(grid), gridCorners(grid)[0]].map(toLonLat)] })
+
+// SVG paths for a drawing of a gridPath. The projection is azimuthal about the path's middle, so the great circle is
+// straight, and neither the poles nor the date line cut it.
+export function drawGlobe (path, width, height) {
+  const { from, to, km, points } = path
+  const middle = path.isAntipodal ? geoInterpolate(toLonLat(from), [from.lon, 90])(90 / (90 - from.lat)) : geoInterpolate(toLonLat(from), toLonLat(to))(0.5)
+  const projection = geoAzimuthalEquidistant().rotate([-middle[0], -middle[1]]).scale(1).translate([0, 0])
+
+  const [across, down] = projection(toLonLat(from)).map(offset => 2 * Math.abs(offset))
+  const closest = Math.min(width, height) * EARTH_RADIUS_KM / SHORTEST_VIEW_KM
+  const scale = km > 0 ? Math.min(closest, PATH_SHARE_OF_VIEW * Math.min(width / across, height / down)) : closest
+  const cornerDegrees = Math.hypot(width, height) / 2 / scale / RADIANS
+  projection.scale(scale).translate([width / 2, height / 2]).clipAngle(Math.min(LARGEST_CLIP_DEGREES, cornerDegrees + 1)).precision(1)
+
+  const draw = geoPath(projection).digits(1)
+  const isCloseUp = cornerDegrees < CLOSE_UP_DEGREES
+  const isNear = line => geoDistance(line[0], middle) / RADIANS < cornerDegrees + LONGEST_BORDER_DEGREES
+  const pin = (point, grid) => {
+    const [x, y] = projection(toLonLat(point))
+    return { x, y, grid, square: draw(square(grid)) }
+  }
+  return {
+    sea: draw({ type: 'Sphere' }),
+    land: draw({ type: 'MultiPolygon', coordinates: isCloseUp ? SHORES.filter(([outline]) => outline.length > ISLAND_POINTS || isNear(outline)) : COARSE_SHORES }) ?? '',
+    borders: (isCloseUp && draw({ type: 'MultiLineString', coordinates: BORDERS.filter(isNear) })) || '',
+    fields: draw(FIELD_LINES) ?? '',
+    route: draw({ type: 'LineString', coordinates: points.map(toLonLat) }),
+    pins: [pin(from, path.fromGrid), pin(to, path.toGrid)]
+  }
+}
