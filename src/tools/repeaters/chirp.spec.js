@@ -1,0 +1,113 @@
+import fc from 'fast-check'
+import Papa from 'papaparse'
+import { describeWithShared, readShared } from '../../../test/sharedFiles.js'
+import { channelOf } from './channel.js'
+import { writeChirpCsv } from './chirp.js'
+import { readChirpCsv } from './chirpImport.js'
+import { CTCSS_TONES, DCS_CODES } from './tones.js'
+
+const PLAIN = { id: 'a', call: 'W1AAA', outputMHz: 146.94, offsetMHz: -0.6, toneHz: 100, mode: 'FM' }
+const cellsOf = (changes, options = { licenseClass: 'T' }) => Papa.parse(writeChirpCsv([{ ...PLAIN, ...changes }], options), { header: true }).data[0]
+
+describe('writeChirpCsv', () => {
+  test('writes a saved repeater with the squelch open', () => {
+    expect(writeChirpCsv([{ ...PLAIN, receiveToneHz: 100 }], { licenseClass: 'T' }).split('\r\n')).toEqual([
+      'Location,Name,Frequency,Duplex,Offset,Tone,rToneFreq,cToneFreq,DtcsCode,DtcsPolarity,RxDtcsCode,CrossMode,Mode,TStep,Skip,Comment,URCALL,RPT1CALL,RPT2CALL,DVCODE',
+      '1,W1AAA,146.940000,-,0.600000,Tone,100.0,100.0,023,NN,023,Tone->Tone,FM,5.00,,,,,,',
+      ''
+    ])
+  })
+
+  test.each([100.01, 1.0, 'CSQ0', 0, null])('sends no tone for %j', toneHz => expect(cellsOf({ toneHz })).toMatchObject({ Tone: '', rToneFreq: '88.5' }))
+
+  test.each([
+    [{ toneHz: 162.2 }, { Tone: 'Tone', rToneFreq: '162.2' }],
+    [{ toneHz: null, dcs: '754I' }, { Tone: 'Cross', CrossMode: 'DTCS->', DtcsCode: '754', DtcsPolarity: 'RN' }],
+    [{ toneHz: null, dcs: '125N', receiveDcs: '125N' }, { Tone: 'DTCS', DtcsCode: '125' }],
+    [{ outputMHz: 447.1, offsetMHz: 5 }, { Duplex: 'off', Offset: '0.000000', Comment: 'Receive only: doubtful input' }],
+    [{ outputMHz: 445.025, offsetMHz: -299.875 }, { Duplex: 'split', Offset: '145.150000' }],
+    [{ outputMHz: 442.8375, offsetMHz: 5 }, { Duplex: '+', TStep: '12.50' }],
+    [{ offsetMHz: 0 }, { Duplex: '' }],
+    [{ mode: 'DMR', toneHz: null, colorCode: 3 }, { Mode: 'DMR', Tone: '', Comment: 'DMR; CC 3' }],
+    [{ mode: 'YSF/FM' }, { Mode: 'FM' }], [{ mode: 'D-STAR' }, { Mode: 'DV' }], [{ mode: 'YSF' }, { Mode: 'DN' }], [{ mode: 'M17' }, { Mode: 'FM', Duplex: 'off' }],
+    [{ call: '=1+1', notes: '@x,\n"y"' }, { Name: "'=1+1", Comment: '\'@x, "y"' }]
+  ])('writes %j', (changes, cells) => expect(cellsOf(changes)).toMatchObject(cells))
+
+  test.each([['T', 'off'], ['G', '-'], ['none', '-'], [undefined, '-']])('a 10 m repeater for class %s has Duplex %s', (licenseClass, duplex) => {
+    expect(cellsOf({ outputMHz: 29.64, offsetMHz: -0.1 }, { licenseClass }).Duplex).toBe(duplex)
+  })
+
+  test('sets tone squelch on request, each tone on its own side', () => {
+    expect(cellsOf({ receiveToneHz: 100 }, { toneSquelch: true })).toMatchObject({ Tone: 'TSQL', cToneFreq: '100.0' })
+    expect(cellsOf({ receiveToneHz: 77 }, { toneSquelch: true })).toMatchObject({ Tone: 'Cross', CrossMode: 'Tone->Tone', rToneFreq: '100.0', cToneFreq: '77.0' })
+  })
+
+  test('reads back as the same channel', () => {
+    const code = fc.tuple(fc.constantFrom(...DCS_CODES), fc.constantFrom('N', 'I')).map(parts => parts.join(''))
+    const tone = fc.constantFrom(...CTCSS_TONES)
+    const repeater = fc.tuple(
+      fc.constantFrom([146.94, -0.6], [147.015, 0.6], [442.8375, 5], [146.52, 0], [445.025, -299.875]),
+      fc.oneof(fc.record({ toneHz: tone }), fc.record({ dcs: code }), fc.constant({})),
+      fc.oneof(fc.record({ receiveToneHz: tone }), fc.record({ receiveDcs: code }), fc.constant({})),
+      fc.constantFrom('W1AAA', '=A1', '-x', 'a,"b"')
+    ).map(([[outputMHz, offsetMHz], sent, heard, call]) => ({ call, outputMHz, offsetMHz, mode: 'FM', ...sent, ...heard }))
+    fc.assert(fc.property(repeater, written => {
+      const [read] = readChirpCsv(writeChirpCsv([written], { toneSquelch: true })).repeaters
+      expect([read.call, channelOf(read)]).toEqual([written.call, channelOf(written)])
+    }))
+  })
+})
+
+describe('readChirpCsv', () => {
+  const HEADER = 'Location,Name,Frequency,Duplex,Offset,Tone,rToneFreq,cToneFreq,DtcsCode,DtcsPolarity,RxDtcsCode,CrossMode,Mode,Comment'
+  const read = (...rows) => readChirpCsv([HEADER, ...rows].join('\r\n'))
+  const GOOD = '1,W1AAA,146.940000,-,0.600000,Tone,100.0,88.5,023,NN,023,Tone->Tone,FM,'
+
+  test('ignores the cells that Tone does not select', () => {
+    const { repeaters } = read('1,A,146.94,-,0.6,,88.5,88.5,023,NN,023,Tone->Tone,FM,', '2,B,146.94,-,0.6,TSQL,67.0,77.0,023,NN,023,Tone->Tone,FM,', '3,C,146.52,,0.6,Tone,88.5,77.0,023,NN,023,Tone->Tone,FM,')
+    expect(repeaters.map(({ toneHz, offsetMHz, dcs }) => [toneHz, offsetMHz, dcs])).toEqual([[null, -0.6, undefined], [77, -0.6, undefined], [88.5, 0, undefined]])
+  })
+
+  test('reads a file that a spreadsheet saved', () => {
+    const text = '\ufeffClub list;;\n\nlocation; NAME ;Frequency;Duplex;Offset;Tone;DtcsCode;DtcsPolarity;Mode\n1;W1AAA;442,125;\'+;5,000;dtcs;23;NN;fm\n;;;;\n'
+    expect(readChirpCsv(text)).toMatchObject({ repeaters: [{ call: 'W1AAA', outputMHz: 442.125, offsetMHz: 5, dcs: '023N', mode: 'FM' }], skipped: [] })
+  })
+
+  test('reads D-STAR rows in their old layout, and our color codes', () => {
+    const header = HEADER.replace('Comment', 'TStep,Skip,Power,Comment,URCALL,RPT1CALL,RPT2CALL,DVCODE')
+    expect(readChirpCsv(`${header}\n1,W1DV,145.3,-,0.6,,88.5,88.5,023,NN,DV,5.00,,Port C,CQCQCQ,,,0`).repeaters).toMatchObject([{ mode: 'D-STAR', notes: 'Port C' }])
+    expect(readChirpCsv(writeChirpCsv([{ ...PLAIN, mode: 'DMR', colorCode: 0 }])).repeaters[0].colorCode).toBe(0)
+  })
+
+  test('keeps a tone that does not exist as doubtful', () => {
+    expect(read(GOOD.replace('100.0', '100.01')).repeaters).toMatchObject([{ toneHz: null, unreadTone: '100.01' }])
+  })
+
+  test.each([
+    [GOOD.replace('146.940000', ''), 'no frequency'], [GOOD.replace('146.940000', '162.55'), 'not an amateur frequency'],
+    [GOOD.replace('0.600000', '-0.6'), 'direction is unclear'], [GOOD.replace('0.600000', ''), 'Offset is empty'],
+    [GOOD.replace(',-,', ',#NAME?,'), 'Duplex “#NAME?”'], [GOOD.replace(',Tone,', ',constructor,'), 'tone modes'],
+    [GOOD.replace('100.0', ''), 'is empty'], [GOOD.replace('FM', 'USB'), 'not a repeater mode'], ['1,W1AAA,146.94', 'cut short'], [`${GOOD},x`, 'more cells']
+  ])('skips %s', (row, words) => expect(read('', row)).toEqual({ repeaters: [], skipped: [{ row: 3, name: 'W1AAA', reason: expect.stringContaining(words) }] }))
+
+  test('skips what is already saved or repeated', () => {
+    expect(read(GOOD, GOOD).skipped).toMatchObject([{ reason: 'Same as row 2' }])
+    expect(readChirpCsv(`${HEADER}\n${GOOD}`, [PLAIN]).skipped).toMatchObject([{ reason: 'Already saved' }])
+  })
+
+  test.each([['', 'not a CHIRP'], ['<html>', 'not a CHIRP'], [HEADER, 'no channels'], [`${HEADER}\n1,"W1\n${GOOD}`, 'quotation'], [HEADER + `\n${GOOD}`.repeat(5001), 'up to 5,000']])(
+    'refuses a file (%#)', (text, words) => expect(readChirpCsv(text).error).toContain(words)
+  )
+})
+
+describeWithShared('files from other programs', () => {
+  test('every Cross mode keeps its sides', () => {
+    const sides = readChirpCsv(readShared('samples/chirp/qdmr-chirp_cross.csv')).repeaters.map(channelOf).map(({ send, squelch }) => [send, squelch].map(side => side && Object.values(side)[0]))
+    expect(sides).toEqual([[null, 67], [null, '023N'], [67, null], [67, 77], [67, '023N'], ['023N', null], ['023N', 67], ['023N', '032N']])
+  })
+
+  test('CHIRP’s own example gives its amateur channels', () => {
+    const { repeaters, skipped } = readChirpCsv(readShared('samples/chirp/Generic_CSV.csv'))
+    expect([repeaters.length, skipped.length]).toEqual([28, 67])
+  })
+})
