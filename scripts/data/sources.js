@@ -1,0 +1,31 @@
+import { createHash } from 'node:crypto'
+import fs from 'node:fs'
+import path from 'node:path'
+
+const DOWNLOAD_TIMEOUT_MS = 60000
+
+export class SourceUnavailable extends Error {}
+
+export const sha256 = bytes => createHash('sha256').update(bytes).digest('hex')
+
+async function download ({ file, url }) {
+  try {
+    const response = await fetch(url, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) })
+    if (!response.ok) throw new Error(`HTTP ${response.status}`)
+    return Buffer.from(await response.arrayBuffer())
+  } catch (error) {
+    throw new SourceUnavailable(`${file} is not in the data folder and could not be downloaded (${error.cause?.code ?? error.message})`)
+  }
+}
+
+// Gives a reader of manifest entries: from the folder where the file is there, else from its URL.
+export const sourceReader = (folder, { offline } = {}) => async entry => {
+  const local = path.join(folder, entry.file)
+  const isLocal = fs.existsSync(local)
+  if (!isLocal && offline) throw new SourceUnavailable(`${entry.file} is not in the data folder`)
+  const bytes = isLocal ? fs.readFileSync(local) : await download(entry)
+  if (entry.sha256 && sha256(bytes) !== entry.sha256) {
+    throw new Error(`${isLocal ? local : entry.url} has SHA-256 ${sha256(bytes)}, but the manifest pins ${entry.sha256}`)
+  }
+  return bytes
+}
