@@ -87,7 +87,7 @@ export default [
   {
     files: ['src/**/*.{js,jsx}'],
     ignores: TESTS,
-    languageOptions: { globals: { ...globals['shared-node-browser'], require: 'readonly', requestAnimationFrame: 'readonly', __DEV__: 'readonly' } },
+    languageOptions: { globals: { ...globals['shared-node-browser'], require: 'readonly', XMLHttpRequest: 'readonly', requestAnimationFrame: 'readonly', __DEV__: 'readonly' } },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: layerZones }],

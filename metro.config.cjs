@@ -2,14 +2,18 @@ const fs = require('node:fs')
 const path = require('node:path')
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 
+const ON_WEB = {
+  'react-native': 'react-native-web',
+  'react-native/Libraries/Image/AssetRegistry': 'react-native-web/dist/modules/AssetRegistry'
+}
+
 function resolveRequest (context, name, platform) {
   if (platform !== 'web') return context.resolveRequest(context, name, platform)
-  const webName = name === 'react-native' ? 'react-native-web' : name
-  return context.resolveRequest({ ...context, preferNativePlatform: false }, webName, platform)
+  return context.resolveRequest({ ...context, preferNativePlatform: false }, ON_WEB[name] ?? name, platform)
 }
 
 const servePreviewPage = metro => (request, response, next) => {
-  if (request.url !== '/preview') return metro(request, response, next)
+  if (request.url.split('?')[0] !== '/preview') return metro(request, response, next)
   response.setHeader('Content-Type', 'text/html')
   response.end(fs.readFileSync(path.join(__dirname, 'preview/index.html')))
 }

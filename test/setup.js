@@ -1,0 +1,29 @@
+import '@shopify/flash-list/jestSetup'
+import { setUpTests } from 'react-native-reanimated'
+import { disk } from './fakes/asyncStorage'
+import { resetDevice } from './fakes/device'
+import { keychain } from './fakes/keychain'
+import { setOnline } from './fakes/netinfo'
+import './network'
+
+jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'))
+jest.mock('@react-native-clipboard/clipboard', () => require('./fakes/device').clipboard)
+jest.mock('@react-native-community/datetimepicker', () => require('./fakes/dateTimePicker'))
+jest.mock('@react-native-community/geolocation', () => require('./fakes/device').geolocation)
+jest.mock('@react-native-community/netinfo', () => require('./fakes/netinfo'))
+jest.mock('@react-native-documents/picker', () => require('./fakes/device').documentPicker)
+jest.mock('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', () => ({ default: require('./fakes/device').permissionsAndroid }))
+jest.mock('react-native-blob-util', () => require('./fakes/device').blobUtil)
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
+jest.mock('react-native-keychain', () => require('./fakes/keychain'))
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
+jest.mock('react-native-share', () => require('./fakes/device').share)
+
+setUpTests()
+
+beforeEach(() => {
+  disk.reset()
+  keychain.reset()
+  resetDevice()
+  setOnline(true)
+})

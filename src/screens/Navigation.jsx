@@ -1,0 +1,30 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useMemo } from 'react'
+import { useStore } from 'react-redux'
+import { selectSettings } from '../store/settings'
+import { useTheme } from '../styles'
+import { AppBar } from '../ui'
+import HomeScreen from './home/Home/HomeScreen'
+import { ROUTES } from './routes'
+
+const Stack = createNativeStackNavigator()
+
+const SCREEN_OPTIONS = {
+  header: ({ navigation, options, back }) => <AppBar title={options.title} actions={options.actions} onBack={back && navigation.goBack} />
+}
+const DOCUMENT_TITLE = { formatter: () => 'Ham Radio Toolkit' }
+
+export function Navigation ({ navigationRef }) {
+  const { welcomed } = selectSettings(useStore().getState())
+  const { dark, colors } = useTheme()
+  const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background, card: colors.appBar } }), [dark, colors])
+  return (
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator initialRouteName={welcomed ? 'Home' : 'Welcome'} screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Home" component={HomeScreen} options={{ headerShown: false }} />
+        {ROUTES.map(({ name, title, load }) => <Stack.Screen key={name} name={name} getComponent={() => load().default} options={{ title }} />)}
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

@@ -1,0 +1,49 @@
+import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs'
+import { useWindowDimensions } from 'react-native'
+import { useStyles, useTheme } from '../../../styles'
+import { Icon, useContentInsets } from '../../../ui'
+import { DamageNotice } from './components/DamageNotice'
+import { StationHeader } from './components/StationHeader'
+import { TABS } from './tabs'
+
+const Tabs = createMaterialTopTabNavigator()
+const WIDEST_LABEL = 62
+
+export default function HomeScreen () {
+  const styles = useStyles(stylesFor)
+  const { colors, fontScale } = useTheme()
+  const { paddingLeft, paddingRight } = useContentInsets()
+  const mustScroll = useWindowDimensions().width / TABS.length < WIDEST_LABEL * fontScale
+
+  const screenOptions = {
+    lazy: true,
+    tabBarScrollEnabled: mustScroll,
+    tabBarActiveTintColor: colors.onAppBar,
+    tabBarInactiveTintColor: colors.onAppBarMuted,
+    tabBarStyle: [styles.tabBar, { paddingLeft, paddingRight }],
+    tabBarItemStyle: mustScroll ? styles.scrollingTab : styles.tab,
+    tabBarLabelStyle: styles.tabLabel,
+    tabBarIndicatorStyle: styles.indicator,
+    tabBarIndicatorContainerStyle: { left: paddingLeft }
+  }
+
+  return (
+    <>
+      <StationHeader />
+      <DamageNotice />
+      <Tabs.Navigator screenOptions={screenOptions}>
+        {TABS.map(({ name, icon, load }) => (
+          <Tabs.Screen key={name} name={name} getComponent={() => load().default} options={{ tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} /> }} />
+        ))}
+      </Tabs.Navigator>
+    </>
+  )
+}
+
+const stylesFor = ({ colors, fonts }) => ({
+  tabBar: { backgroundColor: colors.appBar },
+  tab: { paddingHorizontal: 0, paddingTop: 4, paddingBottom: 8 },
+  scrollingTab: { width: 'auto', paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
+  tabLabel: { ...fonts.labelMedium, letterSpacing: 0, margin: 0 },
+  indicator: { height: 4, backgroundColor: colors.tabIndicator }
+})

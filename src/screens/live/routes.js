@@ -1,0 +1,2 @@
+export const LIVE_ROUTES = [
+]

@@ -1,0 +1,2 @@
+export const LOG_ROUTES = [
+]

@@ -1,0 +1,2 @@
+export const REFERENCE_ROUTES = [
+]

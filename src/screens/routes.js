@@ -1,0 +1,9 @@
+import { LIVE_ROUTES } from './live/routes'
+import { LOG_ROUTES } from './log/routes'
+import { REFERENCE_ROUTES } from './reference/routes'
+import { SETTINGS_ROUTES } from './settings/routes'
+import { STUDY_ROUTES } from './study/routes'
+import { TOOLKIT_ROUTES } from './toolkit/routes'
+
+// { name, title, load, menu }. A screen's code and data load when it first opens.
+export const ROUTES = [...STUDY_ROUTES, ...TOOLKIT_ROUTES, ...LOG_ROUTES, ...REFERENCE_ROUTES, ...LIVE_ROUTES, ...SETTINGS_ROUTES]

@@ -1,0 +1,40 @@
+import { useDispatch, useSelector } from 'react-redux'
+import { saveSettings, selectSettings } from '../../../store/settings'
+import { CLASS_NAMES, nextClassUp, POOLS } from '../../../tools/classes'
+import { checkMorseSpeeds, morseFields } from '../../../tools/morse/settings'
+import { ChoiceChips, FormScreen, NumberField, Section, useForm } from '../../../ui'
+import { DisplaySection } from './components/DisplaySection'
+import { StationFields } from './components/StationFields'
+import { stationFields } from './stationForm'
+
+const POOL_OPTIONS = POOLS.map(value => ({ value, label: CLASS_NAMES[value] }))
+
+export default function SettingsScreen () {
+  const dispatch = useDispatch()
+  const settings = useSelector(selectSettings)
+  const form = useForm({ ...stationFields(settings), ...morseFields(settings), pickedPool: { initial: '' } }, { check: checkMorseSpeeds })
+  const { licenseClass, pickedPool } = form.typed
+  // A new class moves the pool to the next license up, unless one is picked here.
+  const activePool = pickedPool || (licenseClass === settings.licenseClass ? settings.activePool : null)
+
+  function save ({ pickedPool, ...values }) {
+    return dispatch(saveSettings({ ...values, activePool }))
+  }
+
+  return (
+    <FormScreen form={form} onSave={save}>
+      <Section title="Your station">
+        <StationFields form={form} />
+      </Section>
+      <Section title="Study">
+        <ChoiceChips label="Study pool" options={POOL_OPTIONS} {...form.field('pickedPool')} value={activePool ?? nextClassUp(licenseClass)} />
+      </Section>
+      <Section title="Morse trainer">
+        <NumberField label="Character speed" unit="WPM" {...form.field('morseCharWpm')} />
+        <NumberField label="Effective speed" unit="WPM" {...form.field('morseEffWpm')} />
+        <NumberField label="Tone" unit="Hz" {...form.field('toneHz')} />
+      </Section>
+      <DisplaySection />
+    </FormScreen>
+  )
+}

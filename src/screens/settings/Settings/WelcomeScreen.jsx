@@ -1,0 +1,22 @@
+import { useDispatch, useSelector } from 'react-redux'
+import { saveSettings, selectSettings } from '../../../store/settings'
+import { FormScreen, Stack, Text, useForm } from '../../../ui'
+import { StationFields } from './components/StationFields'
+import { stationFields } from './stationForm'
+
+export default function WelcomeScreen ({ navigation }) {
+  const dispatch = useDispatch()
+  const form = useForm(stationFields(useSelector(selectSettings)))
+  const finish = station => dispatch(saveSettings({ ...station, welcomed: true }))
+  return (
+    <FormScreen form={form} onSave={finish} secondary={{ label: 'Skip', run: finish }} onDone={() => navigation.replace('Home')}>
+      <Stack>
+        <Text variant="headlineSmall">From exam to first contact</Text>
+        <Text variant="bodyMedium" muted>
+          New to ham radio? Skip this and start on the Technician exam. If you hold a license, these settings fit the app to your privileges and your area.
+        </Text>
+      </Stack>
+      <StationFields form={form} />
+    </FormScreen>
+  )
+}

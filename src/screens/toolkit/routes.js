@@ -1,0 +1,2 @@
+export const TOOLKIT_ROUTES = [
+]

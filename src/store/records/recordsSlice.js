@@ -1,0 +1,20 @@
+import { createAction, weakMapMemoize } from '@reduxjs/toolkit'
+
+export const tableOpened = createAction('records/tableOpened')
+export const tablesChanged = createAction('records/tablesChanged')
+
+const NO_RECORDS = []
+
+// Written without Immer, which would walk and freeze every record of a large table.
+export function recordsReducer (state = {}, action) {
+  if (tableOpened.match(action)) return { ...state, [action.payload.table]: action.payload.pages }
+  if (tablesChanged.match(action)) return { ...state, ...Object.fromEntries(action.payload.map(({ table, pages }) => [table, pages])) }
+  return state
+}
+
+export const joinPages = weakMapMemoize(pages => NO_RECORDS.concat(...pages))
+
+// A page is an array of records that keeps its identity until it changes, so work per page can be memoized.
+export const selectPages = (state, table) => state.records[table]
+export const selectIsOpen = (state, table) => table in state.records
+export const selectRecords = (state, table) => selectIsOpen(state, table) ? joinPages(selectPages(state, table)) : NO_RECORDS

@@ -1,0 +1,2 @@
+export * from './actions/saveSettings'
+export * from './settingsSlice'

@@ -1,0 +1,23 @@
+import { ScrollView, View } from 'react-native'
+import { useStyles } from '../../styles'
+import { Text } from '../display/Text'
+import { Chip } from './Chip'
+
+// One of [{ value, label }]. With `scroll`, the chips stay on one line and the label is only spoken.
+export function ChoiceChips ({ label, options, value, onChange, error, scroll, hideLabel = scroll }) {
+  const styles = useStyles(stylesFor)
+  const chips = (
+    <View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrapped]}>
+      {options.map(option => <Chip key={option.value} role="radio" label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} />)}
+    </View>
+  )
+  return (
+    <View>
+      {!hideLabel && <Text variant="labelLarge" muted>{label}</Text>}
+      {scroll ? <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">{chips}</ScrollView> : chips}
+      {Boolean(error) && <Text role="alert" variant="bodySmall" color="error">{error}</Text>}
+    </View>
+  )
+}
+
+const stylesFor = ({ space }) => ({ chips: { flexDirection: 'row', columnGap: space(1) }, wrapped: { flexWrap: 'wrap' } })

@@ -1,0 +1,15 @@
+import { View } from 'react-native'
+import { useStyles, useTheme } from '../../styles'
+
+// A bar of [{ fraction, color }] parts. It repeats figures that the words beside it give.
+export function Meter ({ parts, thickness = 8 }) {
+  const styles = useStyles(stylesFor)
+  const { colors } = useTheme()
+  return (
+    <View aria-hidden style={[styles.track, { height: thickness }]}>
+      {parts.map(({ fraction, color = 'primary' }, index) => <View key={index} style={{ width: `${fraction * 100}%`, backgroundColor: colors[color] }} />)}
+    </View>
+  )
+}
+
+const stylesFor = ({ colors }) => ({ track: { flexDirection: 'row', borderRadius: 4, overflow: 'hidden', backgroundColor: colors.surfaceVariant } })

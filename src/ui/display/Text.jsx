@@ -1,0 +1,10 @@
+import { Text as PaperText } from 'react-native-paper'
+import { useTheme } from '../../styles'
+
+// `variant` names a font of the theme and `color` one of its colors.
+export function Text ({ variant = 'bodyLarge', muted, color, style, ...props }) {
+  const { colors, fontUpTo } = useTheme()
+  const ink = { color: colors[color ?? (muted ? 'onSurfaceVariant' : 'onSurface')] }
+  const limit = props.maxFontSizeMultiplier
+  return <PaperText variant={variant} style={[ink, limit && fontUpTo(variant, limit), style]} {...props} />
+}

@@ -1,0 +1,70 @@
+import { createContext, useContext, useMemo, useState } from 'react'
+import { ScrollView } from 'react-native'
+import { Dialog, Portal, Snackbar } from 'react-native-paper'
+import { copyText } from '../../platform/clipboard'
+import { useStyles } from '../../styles'
+import { Button } from '../controls/Button'
+import { Text } from '../display/Text'
+import { Inline } from '../layout/Boxes'
+
+const FeedbackContext = createContext(null)
+
+// { toast(message), copy(text), confirm({ title, message, confirmLabel }) → boolean, tryTo(action) → boolean }
+export const useFeedback = () => useContext(FeedbackContext)
+
+export function FeedbackProvider ({ children }) {
+  const styles = useStyles(stylesFor)
+  const [message, setMessage] = useState(null)
+  const [question, setQuestion] = useState(null)
+
+  const feedback = useMemo(() => ({
+    toast: setMessage,
+    copy (text) {
+      copyText(text)
+      setMessage(`Copied ${text}`)
+    },
+    confirm: details => new Promise(resolve => setQuestion({ ...details, resolve })),
+    async tryTo (action) {
+      try {
+        await action()
+        return true
+      } catch (error) {
+        setMessage(error.message)
+        return false
+      }
+    }
+  }), [])
+
+  function answer (isConfirmed) {
+    setQuestion(null)
+    question.resolve(isConfirmed)
+  }
+
+  return (
+    <FeedbackContext.Provider value={feedback}>
+      {children}
+      {message && <Snackbar key={message} visible duration={2000 + message.length * 60} onDismiss={() => setMessage(null)} wrapperStyle={styles.aboveFooter}>{message}</Snackbar>}
+      {question && (
+        <Portal>
+          <Dialog visible onDismiss={() => answer(false)} style={styles.dialog}>
+            <ScrollView contentContainerStyle={styles.dialogContent}>
+              <Text role="heading" variant="titleLarge">{question.title}</Text>
+              {question.message && <Text variant="bodyMedium" muted>{question.message}</Text>}
+              <Inline style={styles.buttons}>
+                <Button kind="text" label={question.cancelLabel ?? 'Cancel'} onPress={() => answer(false)} />
+                <Button kind={question.kind ?? 'danger'} label={question.confirmLabel} onPress={() => answer(true)} />
+              </Inline>
+            </ScrollView>
+          </Dialog>
+        </Portal>
+      )}
+    </FeedbackContext.Provider>
+  )
+}
+
+const stylesFor = ({ space }) => ({
+  aboveFooter: { bottom: 72 },
+  dialog: { maxWidth: 480, maxHeight: '90%', alignSelf: 'center', width: '88%' },
+  dialogContent: { paddingHorizontal: space(3), paddingBottom: space(2), gap: space(2) },
+  buttons: { justifyContent: 'flex-end' }
+})

@@ -1,0 +1,27 @@
+import { DatePicker } from '../../platform/DatePicker'
+import { useTheme } from '../../styles'
+import { formatDay } from '../../tools/format'
+import { Button } from '../controls/Button'
+import { Text } from '../display/Text'
+import { Inline, Stack } from '../layout/Boxes'
+
+// `value` is epoch milliseconds, shown in UTC. For a plain day, pass `dateOnly` and that day's midnight in UTC.
+export function DateTimeField ({ label, value, onChange, error, dateOnly }) {
+  const theme = useTheme()
+  const iso = new Date(value).toISOString()
+  const picker = (mode, icon, shown) => {
+    const name = dateOnly ? label : `${label}: ${mode}`
+    const renderButton = open => <Button kind="outlined" icon={icon} label={shown} aria-label={`${name}, ${shown}`} onPress={open} />
+    return <DatePicker mode={mode} value={value} onChange={onChange} label={name} theme={theme} renderButton={renderButton} />
+  }
+  return (
+    <Stack gap={0.5}>
+      <Text variant="labelLarge" muted>{label}</Text>
+      <Inline>
+        {picker('date', 'calendar', formatDay(iso.slice(0, 10)))}
+        {!dateOnly && picker('time', 'clock-outline', iso.slice(11, 16))}
+      </Inline>
+      {Boolean(error) && <Text role="alert" variant="bodySmall" color="error">{error}</Text>}
+    </Stack>
+  )
+}

@@ -1,0 +1,25 @@
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useStyles } from '../../styles'
+import { IconButton } from '../controls/IconButton'
+import { Text } from '../display/Text'
+
+export function AppBar ({ title, onBack, actions, children }) {
+  const styles = useStyles(stylesFor)
+  const insets = useSafeAreaInsets()
+  return (
+    <View style={[styles.bar, { paddingTop: insets.top, paddingLeft: insets.left + 4, paddingRight: insets.right + 4 }]}>
+      {onBack && <IconButton icon="arrow-left" label="Back" color="onAppBar" onPress={onBack} />}
+      <View style={[styles.middle, !onBack && styles.first]}>
+        {children ?? <Text role="heading" variant="titleLarge" color="onAppBar" maxFontSizeMultiplier={1.5}>{title}</Text>}
+      </View>
+      {actions}
+    </View>
+  )
+}
+
+const stylesFor = ({ colors }) => ({
+  bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.appBar },
+  middle: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: 4 },
+  first: { paddingLeft: 12 }
+})

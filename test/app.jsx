@@ -1,0 +1,60 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
+import { createNavigationContainerRef } from '@react-navigation/native'
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
+import App from '../src/App'
+import { createAppStore, whenStarted } from '../src/store'
+import { saveSettings } from '../src/store/settings'
+
+export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native'
+
+configure({ asyncUtilTimeout: 10000 })
+
+export const startStore = () => whenStarted(createAppStore())
+
+// Renders the whole app on the fake disk, past the welcome screen unless `settings` is null.
+// `before(store)` runs first, to save records.
+export async function startApp ({ settings = {}, before, route, params } = {}) {
+  const store = await startStore()
+  if (settings) await store.dispatch(saveSettings({ welcomed: true, ...settings }))
+  await before?.(store)
+  const navigationRef = createNavigationContainerRef()
+  const { unmount } = render(<App store={store} navigationRef={navigationRef} />)
+  await act(async () => {})
+
+  const app = {
+    store,
+    navigationRef,
+    go: (name, routeParams) => act(async () => navigationRef.navigate(name, routeParams)),
+    back: () => act(async () => navigationRef.goBack()),
+    currentRoute: () => navigationRef.getCurrentRoute(),
+    changeSettings: changes => act(() => store.dispatch(saveSettings(changes))),
+    // As after the app is killed: only the disk is left.
+    restart (options) {
+      unmount()
+      return startApp({ settings: null, ...options })
+    }
+  }
+  if (route) await app.go(route, params)
+  return app
+}
+
+// The last match, which is the dialog's where one is open.
+export async function press (name, role = 'button') {
+  const control = (await screen.findAllByRole(role, { name })).pop()
+  await act(async () => fireEvent.press(control))
+}
+
+export const choose = name => press(name, 'radio')
+
+export async function type (label, text) {
+  const field = await screen.findByLabelText(label)
+  await act(async () => fireEvent.changeText(field, text))
+}
+
+// `label` is a DateTimeField's, with ": date" or ": time" unless it is date-only.
+export async function pickDate (label, time) {
+  if (Platform.OS === 'android') await press(new RegExp(`^${label.replace(/[()]/g, '\\$&')}`))
+  const picker = Platform.OS === 'android' ? DateTimePickerAndroid.open.mock.lastCall[0] : screen.getByLabelText(label).props
+  await act(async () => picker.onValueChange({}, new Date(time)))
+}
