@@ -47,3 +47,55 @@ export const SPOT_ROWS = [
   spotRow({ activator: 'VE3BBB', frequency: '14170', reference: 'CA-0042', name: 'Placeholder Falls Provincial Park', grid6: 'FN04aa', spotTime: '2027-01-05T18:00:30' }),
   spotRow({ activator: 'N0CCC', frequency: '28074.0', mode: 'FT8', reference: 'US-0777', name: 'Testing Prairie Wildlife Area', grid6: 'EN10kt', spotTime: '2027-01-05T17:55:00' })
 ]
+
+export const PROVIDER_URLS = {
+  callook: 'https://callook.info/',
+  qrz: 'https://xmldata.qrz.com/xml/current/',
+  hamqth: 'https://www.hamqth.com/xml.php',
+  solar: 'https://www.hamqsl.com/solarxml.php',
+  spots: 'https://api.pota.app/spot/activator'
+}
+
+// The one account that both callbooks know. Its password has the characters that break an unescaped request.
+export const ACCOUNT = { username: 'w2xyz', password: 'p&ss;w+rd #1%' }
+export const SESSION = '9f3c77e1b2'
+
+const CALLBOOKS = {
+  qrz: {
+    names: { username: 'username', password: 'password', session: 's' },
+    signedIn: qrzReply({ Key: SESSION }),
+    refused: qrzReply({ Error: 'Username/password incorrect ' }),
+    expired: qrzReply({ Error: 'Session Timeout' }),
+    missing: qrzReply({ Key: SESSION, Error: 'Not found: that call' }),
+    found: qrzReply({ Key: SESSION }, { call: 'DL1ABC', fname: 'J&#252;rgen', name: 'Beispiel', class: 'A', grid: 'JO62qm', addr2: 'Berlin', country: 'Germany' })
+  },
+  hamqth: {
+    names: { username: 'u', password: 'p', session: 'id' },
+    signedIn: hamqthReply({ session_id: SESSION }),
+    refused: hamqthReply({ error: 'Wrong user name or password' }),
+    expired: hamqthReply({ error: 'Session does not exist or expired' }),
+    missing: hamqthReply({ error: 'Callsign not found' }),
+    found: hamqthReply(null, { callsign: 'dl1abc', adr_name: 'J&#252;rgen Beispiel', grid: 'jo62qm', qth: 'Berlin', country: 'Germany' })
+  }
+}
+
+function answerAsCallbook ({ names, ...replies }, form) {
+  const values = new URLSearchParams(form)
+  if (values.has(names.password)) {
+    return values.get(names.username) === ACCOUNT.username && values.get(names.password) === ACCOUNT.password ? replies.signedIn : replies.refused
+  }
+  if (values.get(names.session) !== SESSION) return replies.expired
+  return values.get('callsign') === 'DL1ABC' ? replies.found : replies.missing
+}
+
+// What the providers answer when all is well: callook knows K1ABC, and the callbooks DL1ABC. Undefined for any other host.
+export function answerAsProviders ({ url, body }) {
+  const answers = {
+    callook: () => url.endsWith('/K1ABC/json') ? callookReply() : '{"status":"INVALID"}',
+    qrz: () => answerAsCallbook(CALLBOOKS.qrz, body),
+    hamqth: () => answerAsCallbook(CALLBOOKS.hamqth, new URL(url).search),
+    solar: () => solarReply(),
+    spots: () => JSON.stringify(SPOT_ROWS)
+  }
+  return answers[Object.keys(PROVIDER_URLS).find(key => url.startsWith(PROVIDER_URLS[key]))]?.()
+}

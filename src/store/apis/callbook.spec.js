@@ -1,0 +1,100 @@
+import { disk } from '../../../test/fakes/asyncStorage'
+import { keychain } from '../../../test/fakes/keychain'
+import { answerWith, BAD_REPLIES, PROVIDER_URLS, requests } from '../../../test/network'
+import { ACCOUNT, answerAsProviders, qrzReply, SESSION } from '../../../test/providerReplies'
+import { ACCOUNT_REF, readAccount, writeAccount } from '../credentials/account'
+import { fetchLive } from './fetchLive'
+
+const isSignIn = ({ url, body }) => /[?&](p|password)=/.test(`${url}&${body}`)
+const signIns = () => requests.filter(isSignIn).length
+
+describe.each(['qrz', 'hamqth'])('%s', service => {
+  const keep = changes => writeAccount(ACCOUNT_REF, { service, ...ACCOUNT, ...changes })
+  const lookUp = (call = 'DL1ABC', options) => fetchLive(service, { call, credentialsRef: ACCOUNT_REF }, options)
+
+  test('signs in once for many lookups, with a password full of separators', async () => {
+    await keep()
+    expect((await lookUp()).payload.station).toMatchObject({ name: 'Jürgen Beispiel', grid: 'JO62QM', place: 'Berlin, Germany' })
+    expect(await lookUp('ZZ9ZZZ')).toMatchObject({ payload: { station: null }, failure: null })
+    expect(signIns()).toBe(1)
+  })
+
+  test('tries the base call after a portable one is missed', async () => {
+    await keep()
+    expect((await lookUp('EA8/DL1ABC/P')).payload.station.call).toBe('DL1ABC')
+  })
+
+  test('renews an expired session', async () => {
+    await keep({ session: 'stale' })
+    expect((await lookUp()).payload.station.call).toBe('DL1ABC')
+    expect(signIns()).toBe(1)
+  })
+
+  test('renews it only once', async () => {
+    await keep({ session: 'stale' })
+    answerWith(PROVIDER_URLS[service], request => isSignIn(request) ? answerAsProviders(request) : BAD_REPLIES[401]())
+    expect((await lookUp()).failure.kind).toBe('unavailable')
+    expect(signIns()).toBe(1)
+  })
+
+  test('never sends a refused password again, even for lookups made at once', async () => {
+    await keep({ password: 'wrong' })
+    const results = [...await Promise.all([lookUp(), lookUp('G0ABC')]), await lookUp()]
+    expect(results.map(result => result.failure.kind)).toEqual(['refused', 'refused', 'refused'])
+    expect(requests).toHaveLength(1)
+  })
+
+  test('notes a refusal that arrives after the lookup was canceled', async () => {
+    await keep({ password: 'wrong' })
+    const controller = new AbortController()
+    answerWith(PROVIDER_URLS[service], request => {
+      controller.abort()
+      return answerAsProviders(request)
+    })
+    await lookUp('DL1ABC', { signal: controller.signal })
+    expect((await lookUp()).failure.kind).toBe('refused')
+    expect(requests).toHaveLength(1)
+  })
+
+  test('a late refusal does not spoil a password saved since', async () => {
+    await keep({ password: 'wrong' })
+    answerWith(PROVIDER_URLS[service], async request => {
+      await keep()
+      return answerAsProviders(request)
+    })
+    await lookUp()
+    expect(await readAccount(ACCOUNT_REF)).toEqual({ service, ...ACCOUNT })
+  })
+
+  test('is never sent the other service\'s password', async () => {
+    await keep({ service: service === 'qrz' ? 'hamqth' : 'qrz' })
+    expect((await lookUp()).failure.kind).toBe('refused')
+    expect(requests).toEqual([])
+  })
+
+  test('keeps the password and the session key out of storage and results', async () => {
+    await keep()
+    const results = [await lookUp()]
+    for (const spoil of Object.values(BAD_REPLIES)) {
+      await keep()
+      answerWith(PROVIDER_URLS[service], request => spoil(answerAsProviders(request)))
+      results.push(await lookUp())
+    }
+    const everything = JSON.stringify([results, [...disk.rowsOf('cache')], [...disk.rowsOf('user-data')]])
+    for (const secret of [ACCOUNT.username, ACCOUNT.password, encodeURIComponent(ACCOUNT.password), SESSION]) expect(everything).not.toContain(secret)
+  })
+
+  test('a locked keychain is named, and is no refusal', async () => {
+    keychain.failure = new Error('locked')
+    expect((await lookUp()).failure).toEqual({ kind: 'unavailable', detail: expect.stringMatching(/keychain/) })
+  })
+})
+
+test.each([
+  ['Username/password incorrect - blocked until noon', 'Username/password incorrect - blocked until noon'],
+  ['Username/password incorrect: hunter2', null]
+])('the error "%s" is shown as %j', async (error, detail) => {
+  await writeAccount(ACCOUNT_REF, { service: 'qrz', username: 'w2xyz', password: 'hunter2' })
+  answerWith(PROVIDER_URLS.qrz, qrzReply({ Error: error }))
+  expect((await fetchLive('qrz', { call: 'DL1ABC', credentialsRef: ACCOUNT_REF })).failure).toEqual({ kind: 'refused', detail })
+})

@@ -1,0 +1,3 @@
+export { clearCaches, fetchLive, readLive } from './fetchLive'
+export { LiveFailure } from './LiveFailure'
+export { useLive } from './useLive'

@@ -1,0 +1,16 @@
+import { readSecret, removeSecret, writeSecret } from '../../platform/keychain'
+
+// One keychain entry holds the lookup account: { service, username, password, session?, isRefused? }.
+export const ACCOUNT_REF = 'lookup-account'
+
+export const readAccount = async ref => ref ? JSON.parse(await readSecret(ref)) : null
+
+export const writeAccount = (ref, account) => writeSecret(ref, JSON.stringify(account))
+
+export const removeAccount = removeSecret
+
+// Does nothing if the user has changed or removed the account since it was read.
+export async function amendAccount (ref, account, changes) {
+  const current = await readAccount(ref)
+  if (['service', 'username', 'password'].every(name => current?.[name] === account[name])) await writeAccount(ref, { ...current, ...changes })
+}

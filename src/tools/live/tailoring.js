@@ -1,0 +1,32 @@
+import { segmentsFor } from '../bands/privileges.js'
+import { judgeDial } from '../bands/verdict.js'
+import { adifModeOf } from '../log/modes.js'
+import { BAND_GROUPS } from './solar.js'
+
+// The bands of one of the solar feed's groups that this station may use, as ['40m CW only', …].
+export function usableBandsIn (group, { licenseClass, homeGrid }) {
+  const segments = segmentsFor(licenseClass, homeGrid)
+  return BAND_GROUPS[group].flatMap(band => {
+    const modes = segments.filter(segment => segment.band === band).flatMap(segment => segment.modes)
+    if (modes.length === 0) return []
+    return modes.every(mode => mode === 'CW') ? `${band} CW only` : band
+  })
+}
+
+// Spotters write SSB, USB and LSB for the same thing.
+export const modeFilterOf = spot => adifModeOf(spot.mode)?.mode === 'SSB' ? 'SSB' : spot.mode
+
+const canWork = (spot, { licenseClass, homeGrid }) => !spot.hasLeft && judgeDial({ mhz: spot.mhz, mode: spot.mode, licenseClass, homeGrid }).usable
+
+export function filterSpots (spots, { band, mode, workableOnly }, station) {
+  return spots.filter(spot => (!band || spot.band === band) && (!mode || modeFilterOf(spot) === mode) && (!workableOnly || canWork(spot, station)))
+}
+
+// The bands and modes that are on the air now. A chosen one stays listed after its last spot has gone.
+export function spotFilterChoices (spots, { band, mode }) {
+  const distinct = values => [...new Set(values.filter(Boolean))]
+  return {
+    bands: distinct([...[...spots].sort((a, b) => a.mhz - b.mhz).map(spot => spot.band), band]),
+    modes: distinct([...spots.map(modeFilterOf), mode]).sort()
+  }
+}
