@@ -1,6 +1,7 @@
 import '@shopify/flash-list/jestSetup'
 import { setUpTests } from 'react-native-reanimated'
 import { disk } from './fakes/asyncStorage'
+import { setMapKey } from './fakes/config'
 import { resetDevice } from './fakes/device'
 import { keychain } from './fakes/keychain'
 import { setOnline } from './fakes/netinfo'
@@ -14,8 +15,10 @@ jest.mock('@react-native-community/netinfo', () => require('./fakes/netinfo'))
 jest.mock('@react-native-documents/picker', () => require('./fakes/device').documentPicker)
 jest.mock('react-native/Libraries/PermissionsAndroid/PermissionsAndroid', () => ({ default: require('./fakes/device').permissionsAndroid }))
 jest.mock('react-native-blob-util', () => require('./fakes/device').blobUtil)
+jest.mock('react-native-config', () => require('./fakes/config'))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('react-native-keychain', () => require('./fakes/keychain'))
+jest.mock('react-native-maps', () => require('./fakes/maps'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('react-native-share', () => require('./fakes/device').share)
 
@@ -25,5 +28,6 @@ beforeEach(() => {
   disk.reset()
   keychain.reset()
   resetDevice()
+  setMapKey(undefined)
   setOnline(true)
 })

@@ -1,0 +1,52 @@
+import { useEffect, useState } from 'react'
+import { View } from 'react-native'
+import { GoogleMap, hasMapKey } from '../../platform/map'
+import { watchOnline } from '../../platform/network'
+import { useStyles, useTheme } from '../../styles'
+import { Notice } from '../feedback/Notice'
+import { Stack } from '../layout/Boxes'
+
+const TILE_TIMEOUT_MS = 10000
+
+const NOTES = {
+  noKey: { words: 'The map is unavailable: this build has no Google Maps key.' },
+  offline: { words: 'The map is unavailable while you are offline.' },
+  failed: { words: 'The map is unavailable: Google did not send it.', action: 'Try again' },
+  unasked: { words: 'Loading the map tells Google which area you are looking at.', action: 'Load map', icon: 'map-outline' }
+}
+
+// Google's map, loaded only when the user asks. Until then, and whenever it is unavailable, shows `fallback` and a note.
+// Without a `height` the map fills its parent. The other props are GoogleMap's: region, markers, path, onMarkerPress, onRegionChange.
+export function MapPanel ({ fallback, height, ...mapProps }) {
+  const styles = useStyles(stylesFor)
+  const { dark, colors } = useTheme()
+  const [isOnline, setIsOnline] = useState(true)
+  const [tiles, setTiles] = useState('unasked')
+  const state = !hasMapKey() ? 'noKey' : !isOnline ? 'offline' : tiles
+
+  useEffect(() => watchOnline(setIsOnline), [])
+
+  // A refused key or a useless network gives no error, only a blank map.
+  useEffect(() => {
+    if (state !== 'loading') return
+    const timer = setTimeout(() => setTiles('failed'), TILE_TIMEOUT_MS)
+    return () => clearTimeout(timer)
+  }, [state])
+
+  const note = NOTES[state]
+  if (!note) {
+    return (
+      <View style={height ? [styles.framed, { height }] : styles.filling}>
+        <GoogleMap dark={dark} pathColor={colors.tertiary} {...mapProps} onLoad={() => setTiles('loaded')} />
+      </View>
+    )
+  }
+  return (
+    <Stack padded={!height}>
+      {fallback}
+      <Notice icon={note.icon ?? 'map-marker-off-outline'} action={note.action && { label: note.action, onPress: () => setTiles('loading') }}>{note.words}</Notice>
+    </Stack>
+  )
+}
+
+const stylesFor = ({ radius }) => ({ framed: { borderRadius: radius, overflow: 'hidden' }, filling: { flex: 1 } })

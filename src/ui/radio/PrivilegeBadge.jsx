@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native'
+import { judgeDial } from '../../tools/bands/verdict'
+import { Tag } from '../display/Tag'
+import { TapTarget } from './TapTarget'
+import { useStation } from './useStation'
+import { verdictLook } from './verdictLook'
+
+// May the user transmit with the dial at `mhz`? Opens the band plan there, or Settings while no class is set.
+// Controls do not nest: put it in a Row's `action`, or pass `plain` inside something tappable.
+export function PrivilegeBadge ({ mhz, mode, plain }) {
+  const navigation = useNavigation()
+  const { licenseClass, homeGrid } = useStation()
+  if (!(mhz > 0)) return null
+
+  const verdict = judgeDial({ mhz, mode, licenseClass, homeGrid })
+  const label = verdict.powerNote ? `${verdict.label} · ${verdict.powerNote}` : verdict.label
+  const needsClass = verdict.status === 'noClass'
+  return (
+    <TapTarget
+      plain={plain}
+      label={label}
+      hint={needsClass ? 'Opens Settings' : 'Opens the band plan'}
+      onPress={() => needsClass ? navigation.navigate('Settings') : navigation.navigate('BandPlan', { mhz, mode })}
+    >
+      <Tag label={label} {...verdictLook(verdict)} />
+    </TapTarget>
+  )
+}

@@ -1,0 +1,9 @@
+import { shallowEqual, useSelector } from 'react-redux'
+import { selectSettings } from '../../store/settings'
+
+function selectStation (state) {
+  const { licenseClass, homeGrid, distanceUnit } = selectSettings(state)
+  return { licenseClass, homeGrid, distanceUnit }
+}
+
+export const useStation = () => useSelector(selectStation, shallowEqual)
