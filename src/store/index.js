@@ -4,6 +4,7 @@ import { recordsReducer, tableOpened, tablesChanged } from './records'
 import { SETTINGS_VERSION, settingsReducer } from './settings'
 import { cacheStorage, createDatabase, createSettingsStorage, userStorage } from './storage'
 import { rowSetAside, settingsReadFailed, storageHealthReducer } from './storageHealth'
+import { progressReducer } from './study/progressSlice'
 
 // Keyed by the settings version that each one leads to.
 const SETTINGS_MIGRATIONS = {}
@@ -31,6 +32,7 @@ export function createAppStore () {
       // With a time-out, a slow read would be answered with defaults, which would then be saved.
       settings: persistReducer({ key: 'settings', version: SETTINGS_VERSION, migrate: createMigrate(SETTINGS_MIGRATIONS), storage: settingsStorage, timeout: 0 }, settingsReducer),
       records: recordsReducer,
+      progress: progressReducer,
       storageHealth: storageHealthReducer
     },
     // Both checks walk the whole state, every record included, on each action.

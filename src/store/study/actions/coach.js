@@ -1,0 +1,39 @@
+import { createCoach } from '../../../tools/study/coach'
+import { examTime } from '../../../tools/study/editions'
+import { answersOnDay, secondsPerAnswer } from '../../../tools/study/pace'
+import { poolOf } from '../content'
+import { selectProgress } from '../progressSlice'
+import { selectExamDay, selectLatestAttempts } from '../selectors'
+
+// More than anyone answers in a day.
+const RECENT_ATTEMPTS = 3000
+
+const createCoachCache = () => new Map()
+
+// The edition's coach, told of every attempt saved since it was last asked for.
+export const coachFor = edition => (dispatch, getState, { service }) => {
+  const state = getState()
+  const { recorded, rewrites } = selectProgress(state, edition)
+  const examDay = selectExamDay(state, edition.pool)
+  const coaches = service(createCoachCache)
+  let kept = coaches.get(edition)
+  if (!kept || kept.rewrites !== rewrites || kept.examDay !== examDay) {
+    const { questions, passMark } = poolOf(edition)
+    kept = { rewrites, examDay, told: 0, coach: createCoach({ questions, passMark, examAt: examDay && examTime(examDay), attempts: [], random: Math.random }) }
+    coaches.set(edition, kept)
+  }
+  for (const attempt of selectLatestAttempts(state, edition, recorded - kept.told)) {
+    // A blank may never have been read, so it says nothing of what the candidate knows.
+    if (!attempt.blank) kept.coach.record(attempt)
+  }
+  kept.told = recorded
+  return kept.coach
+}
+
+export const readOutlook = (edition, now) => (dispatch, getState) => {
+  const outlook = dispatch(coachFor(edition)).outlook(now)
+  const recent = selectLatestAttempts(getState(), edition, RECENT_ATTEMPTS)
+  const answeredToday = answersOnDay(recent, now)
+  const answersLeft = Math.max(0, outlook.answersToday - answeredToday)
+  return { ...outlook, answeredToday, answersLeft, minutesLeft: Math.ceil(answersLeft * secondsPerAnswer(recent) / 60) }
+}

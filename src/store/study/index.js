@@ -1,0 +1,6 @@
+export * from './actions/attempts'
+export * from './actions/coach'
+export * from './actions/exams'
+export * from './content'
+export * from './progressSlice'
+export * from './selectors'

@@ -1,0 +1,17 @@
+import { localDay } from '../format.js'
+
+const USUAL_SECONDS = 15
+const LONGEST_GAP_SECONDS = 120
+const GAPS_TO_TRUST = 20
+
+export function answersOnDay (attempts, now) {
+  const start = new Date(now).setHours(0, 0, 0, 0)
+  const today = localDay(now)
+  return attempts.filter(({ at, blank }) => at >= start && !blank && localDay(at) === today).length
+}
+
+// The user's own mean time from one answer to the next, reading included. A longer gap is a break.
+export function secondsPerAnswer (attempts) {
+  const gaps = attempts.slice(1).map((attempt, index) => (attempt.at - attempts[index].at) / 1000).filter(gap => gap >= 1 && gap <= LONGEST_GAP_SECONDS)
+  return gaps.length < GAPS_TO_TRUST ? USUAL_SECONDS : gaps.reduce((sum, gap) => sum + gap) / gaps.length
+}
