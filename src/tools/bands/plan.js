@@ -32,6 +32,16 @@ export function lanesOf (band, { ownClass, shownClass, homeGrid }) {
   })
 }
 
+// The band in words: runs with the same modes and power, and for a closed one the class that it `needs`.
+export function segmentListOf (band, { ownClass, shownClass, homeGrid }) {
+  const modesOf = (licenseClass, index) => segmentsOf(band, licenseClass, homeGrid)[index].modes
+  const segments = segmentsOf(band, shownClass, homeGrid).map((segment, index) => {
+    if (segment.modes.length > 0) return { ...segment, state: modesOf(ownClass, index).length < segment.modes.length ? 'added' : 'yours' }
+    return { ...segment, modes: segment.openModes, state: 'locked', needs: POOLS.find(licenseClass => modesOf(licenseClass, index).length > 0) ?? null }
+  })
+  return mergeRuns(segments, ({ state, needs, modes, maxWatts }) => `${state} ${needs} ${modes} ${maxWatts}`)
+}
+
 export function edgesOf (lanes) {
   const edges = lanes.flatMap(({ blocks }) => blocks.flatMap(({ lowMHz, highMHz }) => [lowMHz, highMHz]))
   return [...new Set(edges)].sort((a, b) => a - b)
@@ -46,17 +56,25 @@ export function startingFrequency (band, licenseClass, homeGrid) {
   return (usable ?? voiceFirst[0])?.mhz ?? Math.round((lowMHz + highMHz) * 5e3) / 1e4
 }
 
-// The mode that stands for each lane at a dial frequency: what is customary there.
-function modesAt (mhz, calling, use) {
+// The mode that stands for each lane at a dial frequency: the one asked about, else what is customary there.
+function modesAt (mhz, askedMode, use) {
   const modes = { CW: 'CW', data: 'DATA', phone: use?.phoneMode ?? 'SSB' }
-  const kind = signalOf(calling?.mode, mhz)?.kind
-  return LANES.includes(kind) ? { ...modes, [kind]: calling.mode } : modes
+  const kind = signalOf(askedMode, mhz)?.kind
+  return LANES.includes(kind) ? { ...modes, [kind]: askedMode.trim().toUpperCase() } : modes
 }
 
-export function readoutAt (mhz, { ownClass, shownClass, homeGrid }) {
+// What happens at a frequency by custom, in a few words.
+export function customAt (mhz, homeGrid) {
+  const calling = callingFrequencyAt(mhz)
+  if (calling) return calling.listenOnly ? `${calling.name}: listen only` : calling.name
+  if (segmentsTouching(chartFor('none', homeGrid), mhz).length === 0) return 'Outside US ham bands'
+  return commonUseAt(mhz)?.use ?? 'No set use'
+}
+
+export function readoutAt (mhz, { ownClass, shownClass, homeGrid }, askedMode) {
   const calling = callingFrequencyAt(mhz)
   const use = commonUseAt(mhz)
-  const modes = modesAt(mhz, calling, use)
+  const modes = modesAt(mhz, askedMode || calling?.mode, use)
   const judge = (mode, licenseClass) => judgeDial({ mhz, mode, licenseClass, homeGrid })
   const rows = LANES.map(lane => {
     const mode = modes[lane]
@@ -70,11 +88,8 @@ export function readoutAt (mhz, { ownClass, shownClass, homeGrid }) {
   const usableRows = rows.filter(({ verdict }) => verdict.usable)
   const citedRows = usableRows.length > 0 ? rows.filter(({ verdict }) => verdict.usable || verdict.status === 'spills') : rows
   return {
-    calling,
-    use,
     rows,
     imageToo: judge('SSTV', shownClass).usable,
-    inBand: segments.length > 0,
     conditions: conditions.filter(({ text }, index) => conditions.findIndex(other => other.text === text) === index),
     cites: [...new Set(citedRows.flatMap(({ verdict }) => verdict.cite.split('; ')))].sort()
   }

@@ -2,6 +2,7 @@ import { callingFrequenciesOf } from './customs.js'
 
 const STEPS_MHZ = [0.00001, 0.0001, 0.0005, 0.001, 0.005, 0.025, 0.1, 1, 10, 1000, 10000]
 const MOST_STEPS = 2000
+const MOST_MARKS = 72
 const EDGE_PULL = 7
 const CALLING_PULL = 4
 
@@ -49,6 +50,16 @@ export function nextStep (scale, mhz, direction) {
 export function nextStop ({ stops, lowMHz, highMHz }, mhz, direction) {
   const ahead = stops.filter(stop => (stop.mhz - mhz) * direction > 0)
   return direction > 0 ? ahead[0]?.mhz ?? highMHz : ahead.pop()?.mhz ?? lowMHz
+}
+
+// Ruler marks on round frequencies, as fractions of the scale. Every fifth is major.
+export function rulerMarks (scale) {
+  const span = scale.highMHz - scale.lowMHz
+  const decade = 10 ** Math.floor(Math.log10(span / MOST_MARKS))
+  const step = [1, 2, 5, 10].map(multiple => multiple * decade).find(candidate => span / candidate <= MOST_MARKS)
+  const first = Math.ceil(scale.lowMHz / step - 1e-6)
+  const count = Math.floor(scale.highMHz / step + 1e-6) - first + 1
+  return Array.from({ length: count }, (_, index) => ({ at: fractionOf(scale, (first + index) * step), major: (first + index) % 5 === 0 }))
 }
 
 // Spreads labels ({ center, width }) over rows so that none overlap or leave the scale. One that fits no row is left out.

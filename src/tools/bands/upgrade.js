@@ -4,7 +4,7 @@ import { BANDS, chartFor } from './chart.js'
 import { formatPower } from './privileges.js'
 
 const bandName = id => BANDS.find(band => band.id === id).name
-const listed = words => words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}` : words[0]
+export const listed = words => words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}` : words[0]
 
 // Joins neighbors that touch and have the same key.
 export function mergeRuns (segments, keyOf) {

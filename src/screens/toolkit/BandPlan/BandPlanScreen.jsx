@@ -1,0 +1,71 @@
+import { useMemo, useRef, useState } from 'react'
+import { View } from 'react-native'
+import { useStyles } from '../../../styles'
+import { bandById, edgesOf, lanesOf, nearestBand, startingFrequency } from '../../../tools/bands/plan'
+import { tuningScale } from '../../../tools/bands/tuning'
+import { CLASS_NAMES, POOLS } from '../../../tools/classes'
+import { ChoiceChips, Screen, Stack } from '../../../ui'
+import { useStation } from '../../../ui/radio/useStation'
+import { BandChart } from './components/BandChart'
+import { BandLists } from './components/BandLists'
+import { BandPicker } from './components/BandPicker'
+import { Dial } from './components/Dial'
+import { FrequencyEntry } from './components/FrequencyEntry'
+import { PreviewNotice, StationNotices } from './components/Notices'
+import { Readout } from './components/Readout'
+import { useTuner } from './useTuner'
+
+const CLASS_OPTIONS = POOLS.map(value => ({ value, label: CLASS_NAMES[value] }))
+
+// A preview opens where the class gains most. A Technician's everyday band is 2 m.
+function openingBand (licenseClass, previewClass) {
+  if (previewClass === 'T') return bandById('10m')
+  return bandById(licenseClass === 'T' && !previewClass ? '2m' : '20m')
+}
+
+export default function BandPlanScreen ({ route }) {
+  // A link to another frequency starts the screen afresh.
+  return <BandPlan key={JSON.stringify(route.params)} {...route.params} />
+}
+
+function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass }) {
+  const styles = useStyles(stylesFor)
+  const scroll = useRef(null)
+  const { licenseClass: ownClass, homeGrid } = useStation()
+  const [previewClass, setPreviewClass] = useState(linkedClass)
+  const [band, setBand] = useState(() => linkedMHz ? nearestBand(linkedMHz) : openingBand(ownClass, linkedClass))
+  const [isTyping, setIsTyping] = useState(false)
+  const shownClass = previewClass ?? ownClass
+  const tuner = useTuner(() => ({ mhz: linkedMHz ?? startingFrequency(band, shownClass, homeGrid), mode: linkedMode }))
+
+  const view = useMemo(() => ({ ownClass, shownClass, homeGrid }), [ownClass, shownClass, homeGrid])
+  const lanes = useMemo(() => lanesOf(band, view), [band, view])
+  const scale = useMemo(() => tuningScale(band, edgesOf(lanes)), [band, lanes])
+
+  function jumpTo (mhz, mode) {
+    setBand(nearestBand(mhz))
+    setIsTyping(false)
+    tuner.tuneTo(mhz, mode)
+    scroll.current?.scrollTo({ y: 0 })
+  }
+
+  return (
+    <Screen flush scrollRef={scroll}>
+      <View style={styles.face}>
+        <BandPicker band={band} view={view} onChange={picked => jumpTo(startingFrequency(picked, shownClass, homeGrid))} />
+        <Dial tuner={tuner} scale={scale} homeGrid={homeGrid} onType={() => setIsTyping(!isTyping)} />
+      </View>
+      <Stack padded>
+        {isTyping && <FrequencyEntry onEnter={jumpTo} />}
+        <StationNotices view={view} />
+        <ChoiceChips hideLabel label="Show the privileges of" options={CLASS_OPTIONS} value={shownClass} onChange={picked => setPreviewClass(picked === ownClass ? undefined : picked)} />
+        <BandChart band={band} lanes={lanes} scale={scale} tuner={tuner} view={view} />
+        {shownClass !== ownClass && <PreviewNotice band={band} view={view} onEnd={() => setPreviewClass(undefined)} />}
+      </Stack>
+      <Readout tuner={tuner} view={view} />
+      <BandLists band={band} view={view} onPick={jumpTo} />
+    </Screen>
+  )
+}
+
+const stylesFor = ({ colors }) => ({ face: { backgroundColor: colors.appBar } })

@@ -1,0 +1,67 @@
+import { callingFrequenciesOf, commonUsesOf } from '../../../../tools/bands/customs'
+import { segmentListOf } from '../../../../tools/bands/plan'
+import { formatPower } from '../../../../tools/bands/privileges'
+import { listed } from '../../../../tools/bands/upgrade'
+import { CLASS_NAMES } from '../../../../tools/classes'
+import { formatMHz } from '../../../../tools/format'
+import { Inline, Row, Section, Stack, Tag, Text } from '../../../../ui'
+import { PrivilegeBadge } from '../../../../ui/radio/PrivilegeBadge'
+import { STATE_ICONS, formatRange } from '../wording'
+
+const TONES = { yours: 'good', added: 'caution', locked: 'closed' }
+
+function SegmentRow ({ segment, view, onPick }) {
+  const { state, needs, modes, ssbOnly, closedLabel, lowMHz } = segment
+  const standing = { yours: 'Yours', added: `With ${CLASS_NAMES[view.shownClass]}`, locked: needs ? `Needs ${CLASS_NAMES[needs]}` : closedLabel }[state]
+  const modeWords = listed(modes.map(mode => mode === 'phone' && ssbOnly ? 'SSB' : mode))
+  return (
+    <Row onPress={() => onPick(lowMHz)}>
+      <Inline spread>
+        <Text variant="monoBold">{formatRange(segment)}</Text>
+        <Tag label={standing} tone={TONES[state]} icon={STATE_ICONS[state]} />
+      </Inline>
+      <Text variant="bodyMedium" muted>{state === 'locked' ? modeWords : `${modeWords} · ${formatPower(segment)}`}</Text>
+    </Row>
+  )
+}
+
+function CallingRow ({ calling: { mhz, name, mode, listenOnly }, view, onPick }) {
+  return (
+    <Row onPress={() => onPick(mhz, mode)}>
+      <Inline spread>
+        <Text><Text variant="monoBold">{formatMHz(mhz)}</Text>{`  ${name}`}</Text>
+        {listenOnly ? <Tag label="Listen only" icon="headphones" /> : view.ownClass !== 'none' && <PrivilegeBadge plain mhz={mhz} mode={mode} />}
+      </Inline>
+    </Row>
+  )
+}
+
+export function BandLists ({ band, view, onPick }) {
+  const callingFrequencies = callingFrequenciesOf(band.id)
+  const uses = commonUsesOf(band.id)
+  return (
+    <>
+      <Section flush title={`Segments of ${band.name}`}>
+        {segmentListOf(band, view).map(segment => <SegmentRow key={segment.lowMHz} segment={segment} view={view} onPick={onPick} />)}
+      </Section>
+      {callingFrequencies.length > 0 && (
+        <Section flush title="Calling frequencies">
+          {callingFrequencies.map(calling => <CallingRow key={calling.mhz} calling={calling} view={view} onPick={onPick} />)}
+        </Section>
+      )}
+      {uses.length > 0 && (
+        <Section flush title="Common use">
+          <Stack padded>
+            {uses.map(use => (
+              <Inline key={use.lowMHz} spread>
+                <Text variant="mono">{formatRange(use)}</Text>
+                <Text variant="bodyMedium" muted>{use.use}</Text>
+              </Inline>
+            ))}
+            <Text variant="bodySmall" muted>Common use and calling frequencies are custom, not law. Your local coordinator’s plan comes first.</Text>
+          </Stack>
+        </Section>
+      )}
+    </>
+  )
+}

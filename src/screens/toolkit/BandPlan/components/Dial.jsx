@@ -1,0 +1,52 @@
+import { useWindowDimensions, View } from 'react-native'
+import { MAX_CONTENT_WIDTH, TOUCH_TARGET, useStyles, useTheme } from '../../../../styles'
+import { customAt } from '../../../../tools/bands/plan'
+import { nextStep, nextStop } from '../../../../tools/bands/tuning'
+import { formatMHz } from '../../../../tools/format'
+import { Icon, IconButton, Text, Touchable } from '../../../../ui'
+import { useTuning } from '../useTuner'
+
+const DIGIT_WIDTH_EM = 0.6
+const LARGEST_DIGITS = 44
+const BESIDE_DIGITS = 2 * TOUCH_TARGET + 80
+
+export function Dial ({ tuner, scale, homeGrid, onType }) {
+  const styles = useStyles(stylesFor)
+  const { fontScale } = useTheme()
+  const { mhz } = useTuning(tuner)
+  const digits = formatMHz(mhz)
+  // The digits are already larger than any text setting asks, so they fit the room instead of following it.
+  const room = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - BESIDE_DIGITS - 30 * (fontScale - 1)
+  const fontSize = Math.min(LARGEST_DIGITS, room / digits.length / DIGIT_WIDTH_EM)
+  const move = (next, direction) => () => tuner.tuneTo(next(scale, mhz, direction))
+
+  return (
+    <View style={styles.dial}>
+      <View style={styles.row}>
+        <IconButton icon="minus" color="onAppBar" label="Tune down" onPress={move(nextStep, -1)} />
+        <Touchable aria-label={`${digits} MHz. Type a frequency`} style={styles.display} onPress={onType}>
+          <Text variant="monoLarge" color="onAppBar" allowFontScaling={false} style={[styles.digits, { fontSize }]}>{digits}</Text>
+          <View style={styles.unit}>
+            <Icon name="keyboard-outline" size={18} color="onAppBarMuted" />
+            <Text variant="labelMedium" color="onAppBarMuted">MHz</Text>
+          </View>
+        </Touchable>
+        <IconButton icon="plus" color="onAppBar" label="Tune up" onPress={move(nextStep, 1)} />
+      </View>
+      <View style={styles.row}>
+        <IconButton icon="page-first" color="onAppBarMuted" label="Previous edge or calling frequency" onPress={move(nextStop, -1)} />
+        <Text variant="titleSmall" color="tabIndicator" style={styles.custom}>{customAt(mhz, homeGrid)}</Text>
+        <IconButton icon="page-last" color="onAppBarMuted" label="Next edge or calling frequency" onPress={move(nextStop, 1)} />
+      </View>
+    </View>
+  )
+}
+
+const stylesFor = ({ space, radius }) => ({
+  dial: { marginHorizontal: 8, marginBottom: space(1), borderRadius: radius, backgroundColor: '#00000038' },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  display: { flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8, paddingTop: 4 },
+  digits: { lineHeight: 56 },
+  unit: { alignItems: 'center' },
+  custom: { flex: 1, textAlign: 'center' }
+})

@@ -1,0 +1,89 @@
+import { View } from 'react-native'
+import { useStyles, useTheme } from '../../../../styles'
+import { callingFrequenciesOf, commonUsesOf } from '../../../../tools/bands/customs'
+import { formatPower } from '../../../../tools/bands/privileges'
+import { fractionOf } from '../../../../tools/bands/tuning'
+import { CLASS_NAMES } from '../../../../tools/classes'
+import { Icon, Text } from '../../../../ui'
+import { LANE_NAMES, STATE_ICONS } from '../wording'
+
+const PAINT = {
+  yours: { fill: 'allowed', ink: 'onAllowed' },
+  added: { fill: 'tabIndicator', ink: 'appBar' },
+  locked: { fill: 'closed', ink: 'onSurface' },
+  use: { fill: 'primaryContainer', ink: 'onPrimaryContainer' }
+}
+const ICON_SIZE = 14
+const LETTER_WIDTH = 6.8
+const PIN_SIZE = 7
+
+function Block ({ range, scale, width, paint, icon, words, testID }) {
+  const styles = useStyles(stylesFor)
+  const { colors, fontScale } = useTheme()
+  const left = fractionOf(scale, range.lowMHz) * width
+  const blockWidth = Math.max(2, fractionOf(scale, range.highMHz) * width - left - 1)
+  const room = blockWidth - 6 - (icon ? ICON_SIZE + 4 : 0)
+  const fitting = words.find(text => text.length * LETTER_WIDTH * fontScale <= room)
+  return (
+    <View testID={testID} style={[styles.block, { left, width: blockWidth, backgroundColor: colors[paint.fill] }]}>
+      {icon && blockWidth >= ICON_SIZE + 2 && <Icon name={icon} size={ICON_SIZE} color={paint.ink} />}
+      {fitting && <Text variant="labelMedium" color={paint.ink} numberOfLines={1} style={styles.words}>{fitting}</Text>}
+    </View>
+  )
+}
+
+function Lane ({ name, children }) {
+  const styles = useStyles(stylesFor)
+  return (
+    <View>
+      <Text variant="labelMedium" muted style={styles.name}>{name}</Text>
+      <View style={styles.track}>{children}</View>
+    </View>
+  )
+}
+
+// Longest first: a block shows the first that fits.
+function wordsFor (block) {
+  if (block.state !== 'locked') return [formatPower(block), ...block.unit === 'PEP' ? [formatPower(block).replace(' PEP', '')] : []]
+  return block.needs ? [CLASS_NAMES[block.needs], block.needs] : ['Closed']
+}
+
+export function PrivilegeLane ({ lane: { mode, blocks }, scale, width }) {
+  return (
+    <Lane name={blocks.length > 0 ? LANE_NAMES[mode] : `${LANE_NAMES[mode]}: none on this band`}>
+      {blocks.map(block => (
+        <Block
+          key={block.lowMHz}
+          testID={`${mode} ${block.lowMHz}-${block.highMHz}`}
+          range={block}
+          scale={scale}
+          width={width}
+          paint={PAINT[block.state]}
+          icon={STATE_ICONS[block.state]}
+          words={wordsFor(block)}
+        />
+      ))}
+    </Lane>
+  )
+}
+
+export function UseLane ({ band, scale, width }) {
+  const styles = useStyles(stylesFor)
+  const uses = commonUsesOf(band.id)
+  const calling = callingFrequenciesOf(band.id)
+  if (uses.length === 0) return null
+  return (
+    <Lane name={calling.length > 0 ? 'Common use  ◆ calling' : 'Common use'}>
+      {uses.map(use => <Block key={use.lowMHz} range={use} scale={scale} width={width} paint={PAINT.use} words={[use.use, ...use.short ? [use.short] : []]} />)}
+      {calling.map(({ mhz }) => <View key={mhz} style={[styles.pin, { left: fractionOf(scale, mhz) * width - PIN_SIZE / 2 }]} />)}
+    </Lane>
+  )
+}
+
+const stylesFor = ({ colors, fontScale }) => ({
+  name: { letterSpacing: 0, paddingBottom: 2 },
+  track: { height: 14 + 16 * fontScale, borderRadius: 4, backgroundColor: colors.elevation.level1 },
+  block: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4, borderRadius: 4 },
+  words: { letterSpacing: 0 },
+  pin: { position: 'absolute', bottom: -PIN_SIZE / 2, width: PIN_SIZE, height: PIN_SIZE, backgroundColor: colors.primary, transform: [{ rotate: '45deg' }] }
+})

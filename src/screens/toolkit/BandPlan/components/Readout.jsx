@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native'
+import { View } from 'react-native'
+import { useStyles } from '../../../../styles'
+import { readoutAt, ruleOf } from '../../../../tools/bands/plan'
+import { formatPower } from '../../../../tools/bands/privileges'
+import { Chip, Icon, Inline, Notice, Panel, Stack, Tag, Text } from '../../../../ui'
+import { verdictLook } from '../../../../ui/radio/verdictLook'
+import { useTuning } from '../useTuner'
+import { LANE_NAMES, STATE_ICONS, verdictWords } from '../wording'
+
+function lookOf ({ state, verdict }) {
+  if (state === 'added') return { tone: 'caution', icon: STATE_ICONS.added }
+  return verdict.status === 'noClass' ? { tone: 'closed', icon: STATE_ICONS.locked } : verdictLook(verdict)
+}
+
+function ModeRow ({ row, imageToo, view }) {
+  const styles = useStyles(stylesFor)
+  const { lane, sentAs, verdict } = row
+  const name = lane === 'phone' && imageToo ? 'Phone, image' : LANE_NAMES[lane]
+  const words = verdictWords(row, view)
+  const power = verdict.usable && formatPower(verdict)
+  return (
+    <View accessible role="group" aria-label={[`${name}: ${words}`, power, verdict.detail].filter(Boolean).join('. ')}>
+      <Inline spread>
+        <Text variant="titleMedium">{name}{lane !== 'CW' && <Text variant="monoSmall" muted>{` ${sentAs}`}</Text>}</Text>
+        <Tag label={power ? `${words} · ${power}` : words} {...lookOf(row)} />
+      </Inline>
+      {verdict.detail && <Text variant="bodySmall" muted style={styles.detail}>{verdict.detail}</Text>}
+    </View>
+  )
+}
+
+function Condition ({ condition: { text, cite, atHome } }) {
+  const styles = useStyles(stylesFor)
+  if (atHome) return <Notice tone="caution" icon="map-marker-alert-outline">{`${text} (§${cite})`}</Notice>
+  return (
+    <View style={styles.condition}>
+      <Icon name="information-outline" size={18} />
+      <Text variant="bodySmall" muted style={styles.conditionText}>{`${text} (§${cite})`}</Text>
+    </View>
+  )
+}
+
+export function Readout ({ tuner, view }) {
+  const styles = useStyles(stylesFor)
+  const navigation = useNavigation()
+  const { mhz, mode } = useTuning(tuner)
+  const { rows, imageToo, conditions, cites } = readoutAt(mhz, view, mode)
+  return (
+    <Stack padded>
+      <Panel>{rows.map(row => <ModeRow key={row.lane} row={row} imageToo={imageToo} view={view} />)}</Panel>
+      {conditions.map(condition => <Condition key={condition.text} condition={condition} />)}
+      <Inline style={styles.cites}>
+        {cites.map(cite => <Chip key={cite} role="button" label={`§${cite}`} onPress={() => navigation.navigate('RuleSection', ruleOf(cite))} />)}
+      </Inline>
+    </Stack>
+  )
+}
+
+const stylesFor = ({ space }) => ({
+  detail: { paddingTop: space(0.25) },
+  cites: { rowGap: 0 },
+  condition: { flexDirection: 'row', gap: space(1) },
+  conditionText: { flex: 1 }
+})

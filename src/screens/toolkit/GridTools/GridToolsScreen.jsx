@@ -1,0 +1,54 @@
+import { useMemo } from 'react'
+import { View } from 'react-native'
+import { useStyles } from '../../../styles'
+import { gridPath } from '../../../tools/geo/path'
+import { parseGrid } from '../../../tools/input'
+import { EmptyState, GridField, IconButton, Screen, useForm } from '../../../ui'
+import { useStation } from '../../../ui/radio/useStation'
+import { OwnGrid } from './components/OwnGrid'
+import { PathFigures } from './components/PathFigures'
+import { PathMap } from './components/PathMap'
+
+export default function GridToolsScreen ({ route }) {
+  const { homeGrid, distanceUnit } = useStation()
+  // A link to another grid starts the form afresh.
+  return <GridTools key={route.params?.to} linkedGrid={route.params?.to} homeGrid={homeGrid} distanceUnit={distanceUnit} />
+}
+
+function GridTools ({ linkedGrid, homeGrid, distanceUnit }) {
+  const styles = useStyles(stylesFor)
+  // An empty From stands for the home grid, and so follows a change of it.
+  const form = useForm({ from: { parse: typed => parseGrid(typed.trim() || homeGrid || '') }, to: { initial: linkedGrid?.slice(0, 6), parse: parseGrid } })
+  const { from, to } = form.values
+  const path = useMemo(() => from && to ? gridPath(from, to) : null, [from, to])
+
+  return (
+    <Screen>
+      <OwnGrid homeGrid={homeGrid} onLocated={grid => form.set({ from: grid })} />
+      <View style={styles.pair}>
+        <GridField {...form.field('from')} label="From grid" placeholder={homeGrid || undefined} hint={homeGrid && !form.typed.from ? 'Your home grid' : undefined} style={styles.field} />
+        <View style={styles.swap}>
+          <IconButton icon="swap-horizontal" label="Swap the grids" disabled={!path} onPress={() => form.set({ from: to, to: from })} />
+        </View>
+        <GridField {...form.field('to')} label="To grid" style={styles.field} />
+      </View>
+      {path
+        ? (
+            <>
+              <PathFigures path={path} distanceUnit={distanceUnit} />
+              <PathMap path={path} />
+            </>
+          )
+        : <EmptyState icon="map-marker-distance" title="How far, and which way?" message={`Type ${from ? 'the other station’s grid' : 'two grids'}, like JO01 or FN31PR.`} />}
+    </Screen>
+  )
+}
+
+const stylesFor = ({ fontScale, space }) => {
+  const isStacked = fontScale > 1.4
+  return {
+    pair: { flexDirection: isStacked ? 'column' : 'row' },
+    field: isStacked ? {} : { flex: 1 },
+    swap: isStacked ? { alignSelf: 'flex-end' } : { paddingTop: 20 * fontScale + space(0.5) }
+  }
+}
