@@ -1,8 +1,11 @@
+import { EMERGENCY_ROUTES } from './emergency/routes'
+
 export const TOOLKIT_ROUTES = [
   { name: 'BandPlan', title: 'Band plan', menu: { icon: 'tune-variant', description: 'Where your class may transmit, in which modes and at what power' }, load: () => require('./BandPlan/BandPlanScreen') },
   { name: 'GridTools', title: 'Grid tools', menu: { icon: 'earth', description: 'Your grid, and the distance and bearing to another' }, load: () => require('./GridTools/GridToolsScreen') },
   { name: 'Calculators', title: 'Calculators', load: () => require('./Calculators/CalculatorsScreen'), menu: { icon: 'calculator-variant-outline', description: 'Antennas, feedlines, Ohm’s Law and batteries' } },
   { name: 'Calculator', title: 'Calculator', load: () => require('./Calculator/CalculatorScreen') },
   { name: 'Morse', title: 'Morse trainer', load: () => require('./Morse/MorseScreen'), menu: { icon: 'headphones', description: 'Characters, groups, callsigns and head-copy' } },
-  { name: 'ContestClock', title: 'Contest clock', load: () => require('./ContestClock/ContestClockScreen'), menu: { icon: 'clock-outline', description: 'UTC, sunrise and sunset, and the major contests' } }
+  { name: 'ContestClock', title: 'Contest clock', load: () => require('./ContestClock/ContestClockScreen'), menu: { icon: 'clock-outline', description: 'UTC, sunrise and sunset, and the major contests' } },
+  ...EMERGENCY_ROUTES
 ]

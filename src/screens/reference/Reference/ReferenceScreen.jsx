@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native'
+import { useEffect, useMemo, useRef, useState } from 'react'
+import { formatCount } from '../../../tools/format'
+import { SECTIONS } from '../../../tools/reference/rules'
+import { createReferenceSearch } from '../../../tools/reference/search'
+import { EmptyState, ListScreen, SearchField, Section, Stack, Text } from '../../../ui'
+import { NoRuleText } from '../components/NoRuleText'
+import { ContentsFooter, ContentsHeader, RULE_CONTENTS } from './components/Contents'
+import { ReferenceRow } from './components/ReferenceRow'
+
+const keyOf = item => item.key
+const kindOf = item => item.kind
+
+export default function ReferenceScreen () {
+  const navigation = useNavigation()
+  const [search] = useState(createReferenceSearch)
+  const [query, setQuery] = useState('')
+  const { terms, results } = useMemo(() => search(query), [search, query])
+  const isSearching = terms.length > 0
+  const listRef = useRef(null)
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [query])
+
+  function open ({ kind, id, place, paragraph, isCited }) {
+    navigation.navigate(kind === 'topic' ? 'Topic' : 'RuleSection', isCited ? { id, paragraph } : { id, place, terms })
+  }
+
+  const resultsHeader = (
+    <Stack padded>
+      {SECTIONS.length === 0 && <NoRuleText />}
+      {results.length > 0 && <Text aria-live="polite" variant="labelLarge" muted>{formatCount(results.length, 'result')}</Text>}
+    </Stack>
+  )
+  return (
+    <ListScreen
+      listRef={listRef}
+      top={<Stack padded><SearchField label="Search rules and topics" onSearch={setQuery} /></Stack>}
+      header={isSearching ? resultsHeader : <ContentsHeader onOpen={open} />}
+      footer={isSearching ? null : <ContentsFooter />}
+      empty={isSearching ? <EmptyState icon="magnify" title="Nothing found" message="Try fewer words, or a section number like 97.113." /> : null}
+      data={isSearching ? results : RULE_CONTENTS}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={({ item }) => item.kind === 'subpart' ? <Section flush title={item.title} /> : <ReferenceRow item={item} terms={terms} onOpen={open} />}
+    />
+  )
+}

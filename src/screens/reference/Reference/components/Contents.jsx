@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native'
+import { useMemo } from 'react'
+import { formatDay } from '../../../../tools/format'
+import { formatCitation } from '../../../../tools/reference/citations'
+import { ownRules } from '../../../../tools/reference/ownRules'
+import { PART_97 } from '../../../../tools/reference/rules'
+import { TOPICS } from '../../../../tools/reference/topics'
+import { Notice, Section, Stack, Text } from '../../../../ui'
+import { useStation } from '../../../../ui/radio/useStation'
+import { NoRuleText } from '../../components/NoRuleText'
+import { ReferenceRow } from './ReferenceRow'
+
+export const RULE_CONTENTS = PART_97.subparts.flatMap(subpart => [
+  { kind: 'subpart', key: subpart.title, title: subpart.title },
+  ...subpart.sections.map(({ id, label, title }) => ({ kind: 'rule', key: id, id, label, title }))
+])
+
+export function ContentsHeader ({ onOpen }) {
+  return (
+    <>
+      {PART_97.asOf && <OwnRules onOpen={onOpen} />}
+      <Section flush title="Topics">
+        {TOPICS.map(({ id, title, summary }) => <ReferenceRow key={id} item={{ kind: 'topic', id, title, excerpt: summary }} onOpen={onOpen} />)}
+      </Section>
+      <Section flush title="Part 97: Amateur Radio Service">
+        <Stack padded>
+          {PART_97.asOf ? <Text variant="bodyMedium" muted>The FCC’s rules in full, as of {formatDay(PART_97.asOf)}</Text> : <NoRuleText />}
+        </Stack>
+      </Section>
+    </>
+  )
+}
+
+export const ContentsFooter = () => <Stack padded>{PART_97.notes.map(note => <Text key={note} variant="bodySmall" muted>{note}</Text>)}</Stack>
+
+function OwnRules ({ onOpen }) {
+  const navigation = useNavigation()
+  const station = useStation()
+  const rules = useMemo(() => ownRules(station), [station])
+  return (
+    <Section flush title="Your privileges">
+      {station.licenseClass === 'none' && (
+        <Stack padded>
+          <Notice action={{ label: 'Open Settings', onPress: () => navigation.navigate('Settings') }}>Set your license class to go straight to your own bands in the rules.</Notice>
+        </Stack>
+      )}
+      {rules.map(({ id, paragraph, title, note }) => (
+        <ReferenceRow key={id + paragraph} item={{ kind: 'rule', isCited: true, id, paragraph, label: formatCitation({ id }), title, excerpt: note }} onOpen={onOpen} />
+      ))}
+    </Section>
+  )
+}

@@ -1,0 +1,13 @@
+import { Icon, MarkedText, Row } from '../../../../ui'
+
+// A topic or a section, in the contents or as a search result.
+export function ReferenceRow ({ item, terms, onOpen }) {
+  const { label, paragraph, title, excerpt } = item
+  return (
+    <Row right={<Icon name="chevron-right" />} onPress={() => onOpen(item)}>
+      {Boolean(label) && <MarkedText variant="monoSmall" color="primary" text={label + (paragraph ?? '')} terms={terms} />}
+      <MarkedText variant="titleMedium" text={title} terms={terms} />
+      {Boolean(excerpt) && <MarkedText variant="bodyMedium" muted text={excerpt} terms={terms} />}
+    </Row>
+  )
+}

@@ -1,0 +1,22 @@
+import ICS_FORMS from '../../../../data/icsForms.json'
+import { Row, Screen, Section, Stack, Text, useAppBar } from '../../../../ui'
+
+export default function IcsFormScreen ({ route: { params: { id } } }) {
+  const { title, purpose, filledBy, fields } = ICS_FORMS.find(form => form.id === id)
+  useAppBar({ title: `ICS ${id}` })
+  return (
+    <Screen flush>
+      <Stack padded>
+        <Text role="heading" variant="headlineSmall">{title}</Text>
+        <Text>{purpose}</Text>
+      </Stack>
+      <Section flush title="Who fills it in">
+        <Stack padded><Text>{filledBy}</Text></Stack>
+      </Section>
+      <Section flush title="Fields">
+        {fields.map(({ name, text }) => <Row key={name} title={name} description={text} />)}
+      </Section>
+      <Stack padded><Text variant="bodySmall" muted>A summary, not the form. Use the version that your served agency gives you.</Text></Stack>
+    </Screen>
+  )
+}

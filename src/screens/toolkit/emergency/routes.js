@@ -1,0 +1,15 @@
+export const EMERGENCY_ROUTES = [
+  {
+    name: 'EmergencyHub',
+    title: 'Emergency hub',
+    load: () => require('./EmergencyHub/EmergencyHubScreen'),
+    menu: { icon: 'lifebuoy', description: 'Frequency plans, repeaters, contacts and ICS forms' }
+  },
+  { name: 'IcsForm', title: 'ICS form', load: () => require('./IcsForm/IcsFormScreen') },
+  { name: 'FrequencyPlans', title: 'Frequency plans', load: () => require('./FrequencyPlans/FrequencyPlansScreen') },
+  { name: 'FrequencyPlan', title: 'Frequency plan', load: () => require('./FrequencyPlans/FrequencyPlanScreen') },
+  { name: 'PlanEditor', title: 'New plan', load: () => require('./FrequencyPlans/PlanEditorScreen') },
+  { name: 'PlanEntryEditor', title: 'New frequency', load: () => require('./FrequencyPlans/PlanEntryEditorScreen') },
+  { name: 'EmergencyContacts', title: 'Emergency contacts', load: () => require('./Contacts/ContactsScreen') },
+  { name: 'EmergencyContactEditor', title: 'New contact', load: () => require('./Contacts/ContactEditorScreen') }
+]

@@ -1,0 +1,47 @@
+import { bandOf } from '../bands/bandOf.js'
+import { judgeDial } from '../bands/verdict.js'
+import { formatMHz } from '../format.js'
+import { optional, parseFrequency, textUpTo } from '../input/index.js'
+import { readAccess } from '../repeaters/access.js'
+import { formatTone } from '../repeaters/tones.js'
+
+// A plan is saved as one record, and this many of the longest entries still fit in one.
+export const MOST_ENTRIES = 200
+export const PLAN_MODES = ['FM', 'USB', 'LSB', 'AM', 'CW', 'DMR', 'D-STAR', 'C4FM', 'P25', 'Packet', 'Data']
+
+const LONGEST_NAME = 60
+const LIKELY_KHZ_FROM = 1800
+
+// Outside the amateur bands nothing tells 162550 in kHz from MHz.
+function parsePlanFrequency (typed) {
+  const { value, error } = parseFrequency(typed)
+  if (error) return { error }
+  const isDoubtful = value >= LIKELY_KHZ_FROM && !bandOf(value) && !/hz\s*$/i.test(typed)
+  return isDoubtful ? { error: `${typed.trim()} looks like kHz. Type it in MHz: ${formatMHz(value / 1000)}` } : { value }
+}
+
+function parseCtcssTone (typed) {
+  const { toneHz = null, noTone, ...others } = readAccess(typed)
+  return Object.keys(others).length === 0 ? { value: toneHz } : { error: `“${typed.trim()}” is no standard CTCSS tone, like 100.0. Put any other code in the label` }
+}
+
+const frequencyText = mhz => formatMHz(mhz) + (mhz >= LIKELY_KHZ_FROM ? ' MHz' : '')
+
+export const planFields = plan => ({ name: { initial: plan?.name, parse: textUpTo(LONGEST_NAME, 'Name the plan') } })
+
+export const entryFields = entry => ({
+  label: { initial: entry?.label, parse: textUpTo(LONGEST_NAME, 'Say what this frequency is for') },
+  freqMHz: { initial: entry && frequencyText(entry.freqMHz), parse: parsePlanFrequency },
+  mode: { initial: entry?.mode ?? PLAN_MODES[0] },
+  tone: { initial: entry?.tone ? formatTone(entry.tone) : '', parse: optional(parseCtcssTone) }
+})
+
+export const isListenOnly = ({ freqMHz, mode }) => judgeDial({ mhz: freqMHz, mode, licenseClass: 'E' }).status === 'outside'
+
+export const describeEntry = ({ freqMHz, mode, tone }) => [`${formatMHz(freqMHz)} ${mode}`, tone && `tone ${formatTone(tone)}`].filter(Boolean).join(' · ')
+
+export function withEntry (entries, entry) {
+  if (entries.some(({ id }) => id === entry.id)) return entries.map(other => other.id === entry.id ? entry : other)
+  if (entries.length >= MOST_ENTRIES) throw new Error(`Not saved: a plan holds up to ${MOST_ENTRIES} frequencies. Start another plan.`)
+  return [...entries, entry]
+}
