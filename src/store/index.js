@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit'
 import { createMigrate, persistReducer, persistStore } from 'redux-persist'
 import { recordsReducer, tableOpened, tablesChanged } from './records'
+import { repeaterSearchReducer } from './repeaters/repeatersSlice'
 import { SETTINGS_VERSION, settingsReducer } from './settings'
 import { cacheStorage, createDatabase, createSettingsStorage, userStorage } from './storage'
 import { rowSetAside, settingsReadFailed, storageHealthReducer } from './storageHealth'
@@ -32,6 +33,7 @@ export function createAppStore () {
       // With a time-out, a slow read would be answered with defaults, which would then be saved.
       settings: persistReducer({ key: 'settings', version: SETTINGS_VERSION, migrate: createMigrate(SETTINGS_MIGRATIONS), storage: settingsStorage, timeout: 0 }, settingsReducer),
       records: recordsReducer,
+      repeaterSearch: repeaterSearchReducer,
       progress: progressReducer,
       storageHealth: storageHealthReducer
     },

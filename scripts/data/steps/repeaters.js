@@ -10,12 +10,13 @@ async function writeStarter (rows, write) {
   const { repeaters, rejected } = readArd(rows)
   const ard = {
     rows: rows.length,
+    total: repeaters.length,
     ...countReasons(rejected),
     states: [...new Set(rows.map(({ state }) => STATE_CODES[state]))].sort(),
     listedOn: repeaters.map(({ listedOn }) => listedOn).sort().pop() ?? null
   }
   write('about.json', ard)
-  write('pages.json', await packList(repeaters, {}))
+  write('pages.json', await packList(repeaters))
 }
 
 export async function build ({ manifest, read, write }) {

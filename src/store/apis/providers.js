@@ -1,6 +1,7 @@
 import { callook } from './callook'
 import { hamqsl } from './hamqsl'
 import { hamqth } from './hamqth'
+import { hearham } from './hearham/index.js'
 import { pota } from './pota'
 import { qrz } from './qrz'
 
@@ -19,6 +20,7 @@ export const PROVIDERS = {
   callook,
   qrz,
   hamqth,
+  repeaters: hearham,
   solar: hamqsl,
   spots: pota
 }

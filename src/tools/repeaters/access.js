@@ -1,7 +1,7 @@
 import { dcsOf, formatTone, isCtcssTone, nearestCtcssTone } from './tones.js'
 
 export const HIGHEST_COLOR_CODE = 15
-const HIGHEST_RAN = 63
+export const HIGHEST_RAN = 63
 const HIGHEST_CAN = 15
 const BURST_HZ = 1750
 const LONGEST_RAW = 60

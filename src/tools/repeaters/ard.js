@@ -1,5 +1,6 @@
 import { readAccess, readReceiveAccess } from './access.js'
-import { degreesIn, LONGEST_CALL, LONGEST_CITY, numberIn, oneLine, readListing } from './listing.js'
+import { degreesIn, LONGEST_CALL, LONGEST_CITY, numberIn, oneLine } from './cells.js'
+import { readListing } from './listing.js'
 import { toWholeHz } from './offsets.js'
 import { STATE_CODES } from './position.js'
 

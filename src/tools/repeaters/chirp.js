@@ -1,7 +1,7 @@
 import { writeCsv } from '../csv.js'
 import { disagreementsOf } from './cautions.js'
 import { channelOf, classMayTransmit, digitalCodesOf, workingMode } from './channel.js'
-import { oneLine } from './listing.js'
+import { oneLine } from './cells.js'
 import { isCrossBand } from './offsets.js'
 import { formatTone } from './tones.js'
 

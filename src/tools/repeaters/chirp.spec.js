@@ -73,6 +73,10 @@ describe('readChirpCsv', () => {
     expect(readChirpCsv(text)).toMatchObject({ repeaters: [{ call: 'W1AAA', outputMHz: 442.125, offsetMHz: 5, dcs: '023N', mode: 'FM' }], skipped: [] })
   })
 
+  test('reads numbers in scientific format', () => {
+    expect(read('1,A,1.4694E+02,-,6.0E-01,Tone,1.0E+02,,,,,,FM,').repeaters).toMatchObject([{ outputMHz: 146.94, offsetMHz: -0.6, toneHz: 100 }])
+  })
+
   test('reads D-STAR rows in their old layout, and our color codes', () => {
     const header = HEADER.replace('Comment', 'TStep,Skip,Power,Comment,URCALL,RPT1CALL,RPT2CALL,DVCODE')
     expect(readChirpCsv(`${header}\n1,W1DV,145.3,-,0.6,,88.5,88.5,023,NN,DV,5.00,,Port C,CQCQCQ,,,0`).repeaters).toMatchObject([{ mode: 'D-STAR', notes: 'Port C' }])

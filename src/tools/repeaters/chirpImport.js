@@ -5,13 +5,13 @@ import { numberReadings, parseFrequency } from '../input/index.js'
 import { readAccess } from './access.js'
 import { channelOf } from './channel.js'
 import { CHIRP_MODES } from './chirp.js'
-import { LONGEST_CALL, LONGEST_NOTES, oneLine } from './listing.js'
+import { LONGEST_CALL, LONGEST_NOTES, oneLine } from './cells.js'
 import { channelKey } from './merge.js'
 import { readModes } from './modes.js'
 import { toWholeHz } from './offsets.js'
 import { dcsOf, isCtcssTone } from './tones.js'
 
-export const LARGEST_CHIRP_FILE = 5 * 1024 * 1024
+export const LARGEST_CHIRP_MEGABYTES = 5
 const MOST_ROWS = 5000
 const LINES_BEFORE_HEADER = 50
 
@@ -38,11 +38,13 @@ function refuse (reason) {
 const columnName = cell => cell.toLowerCase().replace(/[^a-z0-9]/g, '')
 // Spreadsheets, and our own export, put an apostrophe before text that looks like a formula.
 const cleanCell = cell => cell.trim().replace(/^'(?=[=+\-@])/, '')
+// A spreadsheet may write 146.94 as 1.4694E+02.
+const plainNumber = cell => /^\d[.,]\d+E[+-]\d+$/i.test(cell) ? String(Number(cell.replace(',', '.'))) : cell.normalize('NFKC')
 // These cells never reach a thousand, so a comma is a decimal comma.
-const decimalIn = cell => numberReadings(cell.replace(/ ?M?Hz$/i, ''))[0]
+const decimalIn = cell => numberReadings(plainNumber(cell).replace(/ ?M?Hz$/i, ''))[0]
 
 function readFrequency (cell, what) {
-  const { value, error } = parseFrequency(cell || refuse(`It has no ${what}`))
+  const { value, error } = parseFrequency(plainNumber(cell || refuse(`It has no ${what}`)))
   return error ? refuse(error) : value
 }
 

@@ -1,5 +1,6 @@
 import { readAccess, readReceiveAccess } from './access.js'
-import { clipped, degreesIn, LONGEST_CALL, LONGEST_CITY, LONGEST_NOTES, numberIn, oneLine, readListing } from './listing.js'
+import { clipped, degreesIn, LONGEST_CALL, LONGEST_CITY, LONGEST_NOTES, numberIn, oneLine } from './cells.js'
+import { readListing } from './listing.js'
 import { joinModes, readModes } from './modes.js'
 import { tidyCity } from './position.js'
 

@@ -19,7 +19,7 @@ const withStateCode = folded => Object.entries(STATE_CODES).filter(([name]) => f
 
 // Reads a packed list through `readPages(names)`, which gives their texts, and keeps the pages that it has opened.
 export async function openList (readPages) {
-  const { areas, shelves, ...facts } = JSON.parse((await readPages(['index']))[0])
+  const { areas, shelves } = JSON.parse((await readPages(['index']))[0])
   const opened = new Map()
 
   async function pages (names, decode) {
@@ -30,8 +30,6 @@ export async function openList (readPages) {
   const shelf = async name => (await pages(shelfPages(name, shelves[name]), JSON.parse)).flat()
 
   return {
-    facts,
-
     areasFrom (center) {
       const cosLat = center && Math.cos(center.lat * RADIANS)
       return areas.map((bounds, area) => ({ area, km: center ? leastKm(center, cosLat, bounds) : 0 }))

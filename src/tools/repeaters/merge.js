@@ -1,5 +1,6 @@
 import { groupBy } from '../collections.js'
 import { distanceKm } from '../geo/greatCircle.js'
+import { clipped, LONGEST_NOTES } from './cells.js'
 import { joinModes } from './modes.js'
 import { inputDoubt, usualOffset } from './offsets.js'
 
@@ -53,7 +54,7 @@ function merged (group) {
     {
       offsetMHz: bestBy(group, offsetScore).offsetMHz,
       toneHz: null,
-      notes: distinct(group.flatMap(repeater => repeater.notes.split('\n'))).slice(0, 30).join('\n'),
+      notes: clipped(distinct(group.flatMap(repeater => repeater.notes.split('\n'))).join('\n'), LONGEST_NOTES),
       listings: listings.map(listing => JSON.parse(listing))
     },
     picked(bestBy(group, toneScore), TONE_FIELDS),

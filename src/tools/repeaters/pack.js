@@ -95,8 +95,8 @@ function pagesOf (entries) {
   return fit(texts)
 }
 
-// Gives the pages that pages.js describes. `facts` go into the index as they are.
-export async function packList (repeaters, facts, pause = () => {}) {
+// Gives the pages that pages.js describes.
+export async function packList (repeaters, pause = () => {}) {
   const areas = await splitIntoAreas(repeaters, pause)
   const pages = Object.fromEntries(areas.map(({ text }, area) => [areaPage(area), text]))
   const shelves = {}
@@ -106,6 +106,6 @@ export async function packList (repeaters, facts, pause = () => {}) {
     texts.forEach((text, page) => { pages[`${shelf}.${page}`] = text })
     shelves[shelf] = texts.length
   }
-  pages.index = JSON.stringify({ ...facts, count: repeaters.length, areas: areas.map(({ bounds }) => bounds), shelves })
+  pages.index = JSON.stringify({ areas: areas.map(({ bounds }) => bounds), shelves })
   return pages
 }

@@ -1,5 +1,5 @@
 // A list is a set of named JSON texts, the same in the bundle and in storage:
-//   index       the bounds of each area, the page counts of the shelves, and facts about the list
+//   index       the bounds of each area, and how many pages of calls and towns there are
 //   area.N      the repeaters within one area's bounds
 //   calls.N     [area, its calls], to find a call without opening every area
 //   towns-X.N   [folded name, name, lat, lon, count] of the towns that begin with X

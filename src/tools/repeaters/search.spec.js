@@ -14,7 +14,7 @@ const HERE = { lat: 41.7, lon: -72.7 }
 const fromRows = rows => readHearham(rows.map((row, id) => hearhamRow({ id, ...row }))).repeaters
 
 async function listOf (repeaters) {
-  const pages = await packList(repeaters, {})
+  const pages = await packList(repeaters)
   const read = []
   const list = await openList(async names => names.map(name => read.push(name) && pages[name]))
   return { list, pages, read }

@@ -50,5 +50,5 @@ export async function takeInHearham (rows, { starter, previousUsable = 0, pause 
   const all = starter.concat(entries)
   const repeaters = await mergeInSlices(all, pause)
   hearham.duplicate += all.length - repeaters.length
-  return packList(repeaters, { hearham }, pause)
+  return { pages: await packList(repeaters, pause), facts: { ...hearham, total: repeaters.length } }
 }

@@ -1,0 +1,30 @@
+import { openList } from '../../tools/repeaters/list'
+import { searchRepeaters } from '../../tools/repeaters/search'
+import { downloadedPages, readDownloadRecord } from './downloadedList'
+import { starterPages } from './starterList'
+
+// Keeps one list open. Each use asks storage which is current, so an update or "Clear caches" needs to tell nobody.
+function createDirectory () {
+  let open = null
+
+  async function listFor (download) {
+    const name = download ? `${download.generation} ${download.fetchedAt}` : 'starter'
+    if (open?.name !== name) open = { name, list: await openList(download ? downloadedPages(download) : starterPages) }
+    return open.list
+  }
+
+  // A download that cannot be read leaves the starter list to answer, and says so.
+  return async ask => {
+    try {
+      const download = await readDownloadRecord()
+      return { found: await ask(await listFor(download)), download }
+    } catch {
+      return { found: await ask(await listFor(null)), download: null, isDamaged: true }
+    }
+  }
+}
+
+// Each gives { found, download, isDamaged }. The options are searchRepeaters'.
+export const findRepeaters = options => (dispatch, getState, { service }) => service(createDirectory)(list => searchRepeaters(list, options))
+
+export const findTowns = typed => (dispatch, getState, { service }) => service(createDirectory)(list => list.findTowns(typed))

@@ -1,0 +1,50 @@
+import { chunked } from '../../tools/collections'
+import { cacheStorage, keysUnder, parseOrNull, readRows } from '../storage'
+
+const PREFIX = 'repeaters/'
+const CURRENT = `${PREFIX}current`
+const FORMAT = 1
+const PAGES_PER_WRITE = 10
+const KEYS_PER_REMOVAL = 200
+
+const folderOf = generation => `${PREFIX}${generation}/`
+
+// { generation, fetchedAt, facts }, or null when there is no download.
+export async function readDownloadRecord () {
+  const record = parseOrNull(await cacheStorage.getItem(CURRENT))
+  return record?.format === FORMAT ? record : null
+}
+
+export const downloadedPages = ({ generation }) => async names => {
+  const keys = names.map(name => folderOf(generation) + name)
+  const rows = await readRows(cacheStorage, keys)
+  if (keys.some(key => rows[key] == null)) throw new Error('A page of the repeater list is missing')
+  return keys.map(key => rows[key])
+}
+
+async function removeUnusedPages () {
+  const current = await readDownloadRecord()
+  const unused = (await keysUnder(cacheStorage, PREFIX)).filter(key => !current || (key !== CURRENT && !key.startsWith(folderOf(current.generation))))
+  for (const keys of chunked(unused, KEYS_PER_REMOVAL)) await cacheStorage.removeMany(keys)
+}
+
+// The new pages go beside the old ones, and one last write switches over. A kill before that leaves the old list whole.
+export async function replaceDownload (pages, { facts, pause }) {
+  await removeUnusedPages()
+  const generation = ((await readDownloadRecord())?.generation ?? 0) + 1
+  try {
+    for (const names of chunked(Object.keys(pages), PAGES_PER_WRITE)) {
+      await cacheStorage.setMany(Object.fromEntries(names.map(name => [folderOf(generation) + name, pages[name]])))
+      await pause()
+    }
+    await cacheStorage.setItem(CURRENT, JSON.stringify({ format: FORMAT, generation, fetchedAt: Date.now(), facts }))
+  } finally {
+    // What this misses, the next download removes.
+    await removeUnusedPages().catch(() => {})
+  }
+}
+
+export async function removeDownload () {
+  await cacheStorage.removeItem(CURRENT)
+  await removeUnusedPages()
+}

@@ -1,0 +1,15 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+export const RADII = [10, 25, 50, 100, 200]
+
+// Never persisted: `place` may be a GPS fix. It is { name, lat, lon }, or null for the home grid.
+// `radius` is in the user's distance unit.
+const slice = createSlice({
+  name: 'repeaterSearch',
+  initialState: { place: null, radius: 50, sort: 'distance', filters: { bands: [], modes: [], onAir: true, usable: false } },
+  reducers: { repeaterSearchChanged: (state, { payload }) => ({ ...state, ...payload }) }
+})
+
+export const repeaterSearchReducer = slice.reducer
+export const { repeaterSearchChanged } = slice.actions
+export const selectRepeaterSearch = state => state.repeaterSearch

@@ -1,0 +1,116 @@
+import { bandOf } from '../bands/bandOf.js'
+import { formatMHz } from '../format.js'
+import { gridAt, gridCenter } from '../geo/grid.js'
+import { numberReadings, optional, parseFrequency, parseGrid, textUpTo, wholeNumberBetween } from '../input/index.js'
+import { HIGHEST_COLOR_CODE, HIGHEST_RAN, readAccess } from './access.js'
+import { channelOf } from './channel.js'
+import { LONGEST_CALL, LONGEST_CITY, LONGEST_NOTES } from './cells.js'
+import { joinModes, readModes } from './modes.js'
+import { inputDoubt, toWholeHz, usualOffset } from './offsets.js'
+import { hasPosition } from './position.js'
+import { formatTone, nearestCtcssTone } from './tones.js'
+
+const SIGNS = { minus: -1, plus: 1 }
+const BLANK = { call: '', mode: 'FM' }
+
+export const hasOffset = shift => shift in SIGNS
+
+function parseOutput (typed) {
+  const { value, error } = parseFrequency(typed)
+  return error || !bandOf(value) ? { error: error ?? `${formatMHz(value)} MHz is not in an amateur band` } : { value }
+}
+
+function parseTone (typed) {
+  const { toneHz, dcs, noTone, unreadTone, ...codes } = readAccess(typed)
+  if (!unreadTone && Object.keys(codes).length === 0) return { value: { toneHz, dcs, noTone } }
+  const [hz] = numberReadings(typed)
+  const nearest = nearestCtcssTone(hz)
+  const advice = Math.abs(nearest - hz) <= 2 ? `The nearest tone is ${formatTone(nearest)}` : 'Type a tone like 100.0, or a DCS code like D023'
+  return { error: `“${typed.trim()}” is no standard tone or code. ${advice}` }
+}
+
+const parseNac = typed => /^[0-9A-F]{3}$/i.test(typed.trim()) ? { value: typed.trim().toUpperCase() } : { error: 'A NAC has three digits from 0 to F, like 293' }
+
+// Each shows only with its mode.
+export const CODE_FIELDS = [
+  { name: 'colorCode', mode: 'DMR', label: 'DMR color code', parse: optional(wholeNumberBetween(0, HIGHEST_COLOR_CODE)) },
+  { name: 'nac', mode: 'P25', label: 'P25 NAC', parse: optional(parseNac) },
+  { name: 'ran', mode: 'NXDN', label: 'NXDN RAN', parse: optional(wholeNumberBetween(0, HIGHEST_RAN)) }
+]
+
+const toneText = ({ toneHz, dcs, noTone }) => [toneHz && formatTone(toneHz), dcs && `D${dcs}`, noTone && 'none'].filter(Boolean).join(' or ')
+const gridOf = repeater => hasPosition(repeater) ? gridAt(repeater) : ''
+
+function shiftFields (offsetMHz) {
+  if (offsetMHz == null) return { shift: '', offset: '' }
+  return offsetMHz === 0 ? { shift: 'simplex', offset: '' } : { shift: offsetMHz < 0 ? 'minus' : 'plus', offset: String(Math.abs(offsetMHz)) }
+}
+
+// The shift and offset fields, filled with what is usual for this output, or emptied where nothing is.
+export const proposedShift = typedOutput => shiftFields(usualOffset(parseOutput(typedOutput).value))
+
+export function repeaterFields (repeater = BLANK) {
+  const { shift, offset } = repeater.receiveOnly ? { shift: 'listen', offset: '' } : shiftFields(repeater.offsetMHz)
+  return {
+    call: { initial: repeater.call, parse: textUpTo(LONGEST_CALL, 'Enter its callsign, or a name') },
+    outputMHz: { initial: repeater.outputMHz ? formatMHz(repeater.outputMHz) : '', parse: parseOutput },
+    shift: { initial: shift, parse: value => value ? { value } : { error: 'Choose where you transmit' } },
+    offset: { initial: offset },
+    tone: { initial: toneText(repeater), parse: parseTone },
+    receiveTone: { initial: toneText({ toneHz: repeater.receiveToneHz, dcs: repeater.receiveDcs }), parse: parseTone },
+    mode: { initial: joinModes(readModes(repeater.mode)), parse: value => value ? { value } : { error: 'Choose a mode' } },
+    ...Object.fromEntries(CODE_FIELDS.map(({ name, parse }) => [name, { initial: String(repeater[name] ?? ''), parse }])),
+    grid: { initial: gridOf(repeater), parse: optional(parseGrid) },
+    city: { initial: repeater.city ?? '', parse: optional(textUpTo(LONGEST_CITY)) },
+    notes: { initial: repeater.notes ?? '', parse: optional(textUpTo(LONGEST_NOTES)) }
+  }
+}
+
+// Gives the signed offset in MHz.
+export function readOffsetFields ({ outputMHz, shift, offset }, position) {
+  if (!hasOffset(shift)) return { value: 0 }
+  const [size] = numberReadings(offset)
+  if (!size) return { error: 'Enter the offset in MHz, like 0.6' }
+  if (/^\s*[+\-−–]/.test(offset) && Math.sign(size) !== SIGNS[shift]) return { error: `${offset.trim()} does not match the shift that you chose` }
+  const offsetMHz = toWholeHz(Math.abs(size) * SIGNS[shift])
+  const doubt = inputDoubt({ outputMHz, offsetMHz, ...position })
+  if (!doubt) return { value: offsetMHz }
+  return { error: inputDoubt({ outputMHz, offsetMHz: offsetMHz / 1000 }) ? doubt : `Type it in MHz: ${Math.abs(size)} kHz is ${Math.abs(size) / 1000}` }
+}
+
+// An untouched grid keeps the exact position that it came from.
+const positionOf = ({ grid }, before) => !grid ? { lat: null, lon: null } : grid === gridOf(before) ? { lat: before.lat, lon: before.lon } : gridCenter(grid)
+
+export function checkRepeater (values, before = BLANK) {
+  const { error } = readOffsetFields(values, positionOf(values, before))
+  return error ? { offset: error } : {}
+}
+
+const withoutEmpty = fields => Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined))
+
+export function repeaterFromForm (values, before = BLANK) {
+  const position = positionOf(values, before)
+  const isToneKept = toneText(values.tone) === toneText(before)
+  const edited = withoutEmpty({
+    ...before,
+    call: values.call === before.call ? before.call : values.call.toUpperCase(),
+    outputMHz: values.outputMHz,
+    offsetMHz: readOffsetFields(values, position).value,
+    receiveOnly: values.shift === 'listen' || undefined,
+    ...values.tone,
+    toneHz: values.tone.toneHz ?? null,
+    unreadTone: isToneKept ? before.unreadTone : undefined,
+    receiveToneHz: values.receiveTone.toneHz,
+    receiveDcs: values.receiveTone.dcs,
+    mode: values.mode,
+    ...Object.fromEntries(CODE_FIELDS.map(({ name }) => [name, values[name] ?? undefined])),
+    ...position,
+    city: values.city ?? '',
+    notes: values.notes ?? ''
+  })
+  // With a setting changed, the list no longer vouches for it, and the list's remarks no longer apply.
+  const settings = repeater => JSON.stringify([channelOf(repeater), repeater.mode, ...CODE_FIELDS.map(({ name }) => repeater[name])])
+  if (before.source && settings(before) === settings(edited)) return edited
+  const { listings, listedOn, downloadedOn, modeAssumed, notedMode, offAir, ...own } = edited
+  return { ...own, source: 'own' }
+}
