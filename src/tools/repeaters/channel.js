@@ -30,7 +30,9 @@ export function channelOf (repeater) {
 }
 
 // The mode that a radio would work it in: analog where there is a choice.
-export const workingMode = ({ mode }) => readModes(mode)[0] ?? 'FM'
+export const workingMode = ({ mode }) => mode === 'FM' ? mode : readModes(mode)[0] ?? 'FM'
+
+export const hasAnalogMode = repeater => ['FM', 'NFM', 'AM', 'Packet', 'ATV'].includes(workingMode(repeater))
 
 export const dialModeOf = repeater => workingMode(repeater).replace('NFM', 'FM')
 

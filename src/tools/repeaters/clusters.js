@@ -1,22 +1,55 @@
 import { groupBy } from '../collections.js'
+import { EARTH_RADIUS_KM, initialBearing, RADIANS } from '../geo/greatCircle.js'
 
-function around (members) {
+const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS
+const PINS_ACROSS_MAP = 9
+
+function around (points) {
   let [x, y] = [0, 0]
-  for (const member of members) {
-    x += member.x
-    y += member.y
+  for (const point of points) {
+    x += point.x
+    y += point.y
   }
-  return { x: x / members.length, y: y / members.length, members }
+  return { x: x / points.length, y: y / points.length, points }
 }
 
-// Gathers points with x and y into [{ x, y, members }], no two of which are closer than `spacing`.
-export function clusterPoints (points, spacing) {
-  const cells = groupBy(points, ({ x, y }) => Math.round(x / spacing) * 1e6 + Math.round(y / spacing))
+// Gathers [{ x, y, entry }] into clusters of which no two are closer than `spacing`.
+function cluster (points, spacing) {
+  const cells = groupBy(points, ({ x, y }) => Math.round(2 * x / spacing) * 1e6 + Math.round(2 * y / spacing))
   const clusters = []
-  for (const cell of [...cells.values()].map(around).sort((one, other) => other.members.length - one.members.length)) {
+  for (const cell of [...cells.values()].map(around).sort((one, other) => other.points.length - one.points.length)) {
     const neighbor = clusters.find(({ x, y }) => Math.hypot(x - cell.x, y - cell.y) < spacing)
-    if (neighbor) neighbor.members = neighbor.members.concat(cell.members)
+    if (neighbor) neighbor.points.push(...cell.points)
     else clusters.push(cell)
   }
-  return clusters
+  return clusters.map(({ x, y, points }) => ({
+    id: `${points[0].entry.repeater.id} ${points.length}`,
+    x,
+    y,
+    entries: points.map(({ entry }) => entry),
+    isSpread: points.some(point => point.x !== points[0].x || point.y !== points[0].y)
+  }))
+}
+
+// For a drawing with `center` in its middle, north up and `reachKm` at `reach` points from it.
+export function clustersAround (entries, { center, reachKm, reach, spacing }) {
+  return cluster(entries.filter(({ km }) => km != null && km <= reachKm).map(entry => {
+    const angle = (initialBearing(center, entry.repeater) ?? 0) * RADIANS
+    const distance = entry.km / reachKm * reach
+    return { x: distance * Math.sin(angle), y: -distance * Math.cos(angle), entry }
+  }), spacing)
+}
+
+export function regionAround ({ lat, lon }, radiusKm) {
+  const latSpan = 2 * radiusKm / KM_PER_DEGREE
+  return { lat, lon, latSpan, lonSpan: Math.min(360, latSpan / Math.cos(lat * RADIANS)) }
+}
+
+// For a map that shows `region`, with a margin so that a short drag finds its pins in place.
+export function clustersInRegion (entries, { lat, lon, latSpan, lonSpan }) {
+  const wrapped = degrees => (degrees + 540) % 360 - 180
+  const points = entries.filter(({ km }) => km != null)
+    .map(entry => ({ x: wrapped(entry.repeater.lon - lon) / lonSpan, y: (entry.repeater.lat - lat) / latSpan, entry }))
+    .filter(({ x, y }) => Math.abs(x) < 0.7 && Math.abs(y) < 0.7)
+  return cluster(points, 1 / PINS_ACROSS_MAP).map(found => ({ ...found, lat: lat + found.y * latSpan, lon: wrapped(lon + found.x * lonSpan) }))
 }

@@ -21,5 +21,3 @@ export function readModes (text) {
 }
 
 export const joinModes = modes => REPEATER_MODES.filter(mode => modes.includes(mode)).join('/')
-
-export const isAnalogMode = mode => mode === 'FM' || mode === 'NFM' || mode === 'AM'

@@ -10,5 +10,6 @@ export function besideListed (own, listed) {
   const listings = listingsOf(listed)
   const isStillListed = listings.some(({ offsetMHz }) => offsetMHz === asSaved.offsetMHz) &&
     ['toneHz', 'dcs', 'colorCode'].every(field => listings.some(listing => listing[field] === asSaved[field]))
-  return { ...own, listings: isStillListed && own.source !== 'own' ? listings : [asSaved, ...listings] }
+  const place = hasPosition(own) ? {} : { lat: listed.lat, lon: listed.lon, city: own.city || listed.city }
+  return { ...own, ...place, downloadedOn: listed.downloadedOn, listings: isStillListed && own.source !== 'own' ? listings : [asSaved, ...listings] }
 }

@@ -26,19 +26,23 @@ function collector ({ center, query, saved }) {
   const savedTwinOf = savedFinder(saved)
   const twins = new Map()
   const listed = []
+  let nearestKm = Infinity
   const kmTo = place => center ? distanceKm(center, place) : null
   return {
     add (areas) {
       for (const repeaters of areas) {
         for (let at = 0; at < repeaters.length; at++) {
           const repeater = repeaters[at]
+          const km = kmTo(repeater)
+          if (km < nearestKm) nearestKm = km
           const own = saved.length > 0 && savedTwinOf(repeater)
           const isFirstTwin = own && !twins.has(own)
           if (isFirstTwin) twins.set(own, repeater)
-          else if (!query || query.matches(repeater)) listed.push({ repeater, km: kmTo(repeater) })
+          else if (!query || query.matches(repeater)) listed.push({ repeater, km })
         }
       }
     },
+    nearestKm: () => nearestKm,
     all: () => listed.concat(saved.filter(own => !query || query.matches(own)).map(own => {
       const twin = twins.get(own)
       const repeater = hasPosition(own) || !twin ? own : { ...own, lat: twin.lat, lon: twin.lon, city: own.city || twin.city }
@@ -59,7 +63,8 @@ async function nearestBeyond (list, areas, found, { radiusKm, passes }) {
 }
 
 // Gives `results` in order, how many the filters have `hidden`, the nearest `beyond` the radius when there are no results,
-// and how many saved repeaters are `unplaced`. A call is looked for `everywhere`, and needs no center.
+// how many saved repeaters are `unplaced`, and the `nearestKm` of any listed row, whatever was asked for.
+// A call is looked for `everywhere`, and needs no center.
 export async function searchRepeaters (list, { center, radiusKm, text = '', sort = 'distance', filters, station, saved = [] }) {
   const query = readQuery(text)
   const everywhere = query?.call?.length >= SHORTEST_WORLDWIDE_CALL
@@ -81,6 +86,7 @@ export async function searchRepeaters (list, { center, radiusKm, text = '', sort
     hidden: inReach.length - results.length,
     beyond: results.length || everywhere ? [] : await nearestBeyond(list, areas.filter(({ km }) => km > radiusKm), found, { radiusKm, passes }),
     unplaced: query || saved.length === 0 ? 0 : all.filter(({ km }) => km == null).length,
+    nearestKm: found.nearestKm(),
     everywhere,
     hasMore: everywhere && reached.length > MOST_AREAS_BEYOND
   }

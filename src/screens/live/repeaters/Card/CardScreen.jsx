@@ -1,0 +1,65 @@
+import { useDispatch } from 'react-redux'
+import { deleteRepeater, saveListedRepeater, useSavedRepeaters } from '../../../../store/savedRepeaters'
+import { gridAt } from '../../../../tools/geo/grid'
+import { hasPosition } from '../../../../tools/repeaters/position'
+import { besideListed, isSameRepeater } from '../../../../tools/repeaters/saved'
+import { Button, EmptyState, Inline, Notice, Screen, Section, Stack, Text, useAppBar, useFeedback, WhenReady } from '../../../../ui'
+import { DistanceLabel } from '../../../../ui/radio/DistanceLabel'
+import { RepeaterTags } from '../components/RepeaterTags'
+import { RadioSettings } from './components/RadioSettings'
+import { Sources } from './components/Sources'
+
+function Card ({ repeater, from, footer }) {
+  const place = [repeater.city, hasPosition(repeater) && gridAt(repeater)].filter(Boolean).join(' · ')
+  const notes = [repeater.node, repeater.notes].filter(Boolean).join('\n')
+  return (
+    <Screen footer={footer}>
+      <Stack gap={0}>
+        <Inline spread>
+          {place !== '' && <Text variant="titleMedium" style={STYLES.place}>{place}</Text>}
+          <DistanceLabel point={repeater} from={from} />
+        </Inline>
+        <RepeaterTags repeater={repeater} />
+      </Stack>
+      {repeater.offAir && <Notice tone="closed" icon="power-plug-off-outline">Listed as off air. That may only mean its internet link, so it is worth a listen.</Notice>}
+      {Boolean(repeater.restriction) && <Notice tone="closed" icon="account-lock-outline">{repeater.restriction}. Ask its owner before you use it.</Notice>}
+      <RadioSettings repeater={repeater} />
+      {notes !== '' && <Section title="Notes"><Text selectable variant="bodyMedium">{notes}</Text></Section>}
+      <Sources repeater={repeater} />
+    </Screen>
+  )
+}
+
+// Params: `listed`, a repeater of the directory, or `savedId`, or both; `downloadedOn`; and `from`, the point searched from.
+export default function CardScreen ({ navigation, route }) {
+  const { savedId, downloadedOn, from } = route.params
+  const dispatch = useDispatch()
+  const { confirm, toast, tryTo } = useFeedback()
+  const { records, ...status } = useSavedRepeaters()
+  const listed = route.params.listed && { ...route.params.listed, ...(downloadedOn && { downloadedOn }) }
+  const saved = records.find(({ id }) => id === savedId) ?? (listed && records.find(own => isSameRepeater(own, listed)))
+  const repeater = saved ? besideListed(saved, listed) : listed
+  useAppBar({ title: repeater?.call })
+
+  async function save () {
+    if (await tryTo(() => dispatch(saveListedRepeater(listed)))) toast('Saved to Emergency')
+  }
+
+  async function remove () {
+    if (!await confirm({ title: `Remove ${saved.call || 'this repeater'} from your saved repeaters?`, confirmLabel: 'Remove' })) return
+    if (await tryTo(() => dispatch(deleteRepeater(saved.id))) && !listed) navigation.goBack()
+  }
+
+  const footer = (
+    <Inline>
+      <Button kind="outlined" icon="pencil-outline" label="Edit" onPress={() => navigation.navigate('RepeaterEditor', saved ? { id: saved.id } : { draft: listed })} />
+      {saved
+        ? <Button grow kind="tonal" icon="star-off-outline" label="Remove from saved" onPress={remove} />
+        : <Button grow icon="star-outline" label="Save to Emergency" disabled={!status.ready} onPress={save} />}
+    </Inline>
+  )
+  if (repeater) return <Card repeater={repeater} from={from} footer={footer} />
+  return <WhenReady status={status}><EmptyState icon="star-off-outline" title="No longer saved" action={{ label: 'Go back', onPress: navigation.goBack }} /></WhenReady>
+}
+
+const STYLES = { place: { flexShrink: 1 } }

@@ -1,0 +1,71 @@
+import { useCallback, useMemo, useState } from 'react'
+import { useSelector } from 'react-redux'
+import { findRepeaters, selectRepeaterSearch } from '../../../../store/repeaters'
+import { useSavedRepeaters } from '../../../../store/savedRepeaters'
+import { selectHomePoint } from '../../../../store/settings'
+import { KM_PER_MILE, localDay } from '../../../../tools/format'
+import { IconButton, ListScreen, Loading, Stack, useAppBar } from '../../../../ui'
+import { useStation } from '../../../../ui/radio/useStation'
+import { RepeaterRow } from '../components/RepeaterRow'
+import { useAnswer } from '../components/useAnswer'
+import { ListStatus } from './components/ListStatus'
+import { NoPlace } from './components/NoPlace'
+import { NothingFound } from './components/NothingFound'
+import { RepeaterMap } from './components/RepeaterMap'
+import { ResultSummary } from './components/ResultSummary'
+import { SearchControls } from './components/SearchControls'
+
+const keyOf = ({ repeater }) => repeater.id
+
+export default function DirectoryScreen ({ navigation }) {
+  const station = useStation()
+  const homePoint = useSelector(selectHomePoint)
+  const { place, radius, sort, filters } = useSelector(selectRepeaterSearch)
+  const { records: saved } = useSavedRepeaters()
+  const [text, setText] = useState('')
+  const [showsMap, setShowsMap] = useState(false)
+  const [pickedIds, setPickedIds] = useState(null)
+  const center = place ?? homePoint
+  const radiusKm = station.distanceUnit === 'km' ? radius : radius * KM_PER_MILE
+
+  const answer = useAnswer(useMemo(
+    () => findRepeaters({ center, radiusKm, text, sort, filters: { ...filters, usable: filters.usable && station.licenseClass !== 'none' }, station, saved }),
+    [center, radiusKm, text, sort, filters, station, saved]
+  ))
+  const found = answer?.found
+  const results = found?.results
+  const hasMap = showsMap && Boolean(center) && results?.length > 0
+  const picked = useMemo(() => hasMap && pickedIds ? results.filter(entry => pickedIds.has(keyOf(entry))) : [], [hasMap, pickedIds, results])
+  const shown = picked.length ? picked : results
+
+  const fetchedAt = answer?.download?.fetchedAt
+  const open = useCallback(({ repeater, saved, listed }) => navigation.navigate('Repeater', {
+    savedId: saved ? repeater.id : null,
+    listed: saved ? listed : repeater,
+    downloadedOn: fetchedAt && localDay(fetchedAt),
+    from: center
+  }), [navigation, center, fetchedAt])
+  const renderRow = useCallback(({ item }) => <RepeaterRow entry={item} from={center} onPress={open} />, [center, open])
+
+  useAppBar({
+    actions: useMemo(() => (
+      <>
+        <IconButton color="onAppBar" icon={showsMap ? 'format-list-bulleted' : 'map-outline'} label={showsMap ? 'Hide map' : 'Show map'} disabled={!center} onPress={() => setShowsMap(!showsMap)} />
+        <IconButton color="onAppBar" icon="export-variant" label="Export for CHIRP" disabled={!shown?.length} onPress={() => navigation.navigate('RepeaterExport', { entries: shown })} />
+        <IconButton color="onAppBar" icon="star-outline" label="Saved repeaters" onPress={() => navigation.navigate('SavedRepeaters')} />
+      </>
+    ), [navigation, showsMap, shown, center])
+  })
+
+  const header = (
+    <Stack padded gap={0.5}>
+      <SearchControls onSearch={setText} />
+      {answer && !hasMap && <ListStatus answer={answer} />}
+      {hasMap && <RepeaterMap key={`${center.lat} ${center.lon} ${radiusKm}`} center={center} radiusKm={radiusKm} results={results} picked={picked} onPick={entries => setPickedIds(entries && new Set(entries.map(keyOf)))} />}
+      {found && <ResultSummary found={found} pickedCount={picked.length} onUnpick={() => setPickedIds(null)} />}
+      {answer && hasMap && <ListStatus answer={answer} />}
+    </Stack>
+  )
+  const empty = !answer ? <Loading /> : found ? <NothingFound found={found} text={text.trim()} center={center} onOpen={open} /> : <NoPlace />
+  return <ListScreen header={header} empty={empty} data={shown ?? []} keyExtractor={keyOf} renderItem={renderRow} />
+}

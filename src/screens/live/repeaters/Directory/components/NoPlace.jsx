@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native'
+import { Button, EmptyState, GpsButton, Stack } from '../../../../../ui'
+import { usePlace } from '../../components/usePlace'
+
+export function NoPlace () {
+  const navigation = useNavigation()
+  const { setGpsPlace } = usePlace()
+  return (
+    <Stack padded>
+      <EmptyState icon="map-marker-radius-outline" title="Where are you?" message="The search runs on this phone, so your location is never sent." />
+      <GpsButton onLocated={setGpsPlace} />
+      <Button kind="tonal" icon="magnify" label="Type a town or grid" onPress={() => navigation.navigate('RepeaterPlace')} />
+    </Stack>
+  )
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native'
+import { callingFrequenciesOf } from '../../../../../tools/bands/customs'
+import { formatMHz } from '../../../../../tools/format'
+import { Button, Row, Section, Stack, Text } from '../../../../../ui'
+import { PrivilegeBadge } from '../../../../../ui/radio/PrivilegeBadge'
+import { RepeaterRow } from '../../components/RepeaterRow'
+
+const SIMPLEX = ['2m', '70cm', '1.25m', '6m'].flatMap(callingFrequenciesOf).filter(({ mode, listenOnly }) => mode === 'FM' && !listenOnly)
+
+export function NothingFound ({ found: { beyond, hidden, everywhere }, text, center, onOpen }) {
+  const navigation = useNavigation()
+  const reason = hidden > 0 ? 'The filters hide every match.' : text ? `Nothing matches “${text}”${everywhere ? '' : ' within this radius'}.` : 'None is listed within this radius.'
+  return (
+    <>
+      <Stack padded><Text muted>{reason}</Text></Stack>
+      {beyond.length > 0 && (
+        <Section flush title="Nearest beyond the radius">
+          {beyond.map(entry => <RepeaterRow key={entry.repeater.id} entry={entry} from={center} onPress={onOpen} />)}
+        </Section>
+      )}
+      <Section flush title="Call on simplex">
+        {SIMPLEX.map(({ mhz, band }) => (
+          <Row key={mhz} action={<PrivilegeBadge mhz={mhz} mode="FM" />}>
+            <Text variant="monoBold">{formatMHz(mhz)}</Text>
+            <Text variant="bodySmall" muted>{band.replace(/c?m$/, ' $&')} FM calling, no offset, no tone</Text>
+          </Row>
+        ))}
+      </Section>
+      <Stack padded><Button kind="text" icon="plus" label="Add a repeater that you know" onPress={() => navigation.navigate('RepeaterEditor')} /></Stack>
+    </>
+  )
+}

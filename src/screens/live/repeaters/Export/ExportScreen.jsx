@@ -1,0 +1,51 @@
+import { useMemo, useState } from 'react'
+import { shareTextFile } from '../../../../platform/files'
+import { formatCount, formatNumber, localDay } from '../../../../tools/format'
+import { MOST_CHANNELS, writeChirpCsv } from '../../../../tools/repeaters/chirp'
+import { exportRemarks, nearestOf } from '../../../../tools/repeaters/exportPlan'
+import { Button, ChoiceChips, Notice, Panel, Screen, Section, Stack, Text, useFeedback } from '../../../../ui'
+import { useStation } from '../../../../ui/radio/useStation'
+
+// Common memory sizes of handhelds.
+const SIZES = [16, 127, 200, 500]
+const SQUELCH = [{ value: false, label: 'Open' }, { value: true, label: 'Tone squelch' }]
+
+// The param `entries` is [{ repeater, km }], in the order wanted in the radio.
+export default function ExportScreen ({ route }) {
+  const { entries } = route.params
+  const station = useStation()
+  const { tryTo } = useFeedback()
+  const most = Math.min(entries.length, MOST_CHANNELS)
+  const [count, setCount] = useState(most > 200 ? 127 : most)
+  const [toneSquelch, setToneSquelch] = useState(false)
+  const repeaters = useMemo(() => nearestOf(entries, count), [entries, count])
+  const remarks = useMemo(() => exportRemarks(repeaters, station), [repeaters, station])
+  const which = entries[0].km == null ? 'First' : 'Nearest'
+  const sizes = [...SIZES.filter(size => size < most), most].map(value => ({ value, label: `${value === entries.length ? 'All' : which} ${value}` }))
+
+  const share = () => tryTo(() => shareTextFile({
+    name: `repeaters-${localDay(Date.now())}.csv`,
+    mimeType: 'text/csv',
+    text: writeChirpCsv(repeaters, { ...station, toneSquelch })
+  }))
+
+  return (
+    <Screen footer={<Button icon="export-variant" label="Share CSV file" onPress={share} />}>
+      <Panel gap={0.5}>
+        <Text variant="headlineSmall">{formatCount(count, 'channel')}{count < entries.length && ` of ${formatNumber(entries.length)}`}</Text>
+        <Text variant="bodyMedium" muted>Open the file in CHIRP on a computer, then copy its rows into your radio’s memories.</Text>
+      </Panel>
+      {sizes.length > 1 && <ChoiceChips label="How many your radio holds" options={sizes} value={count} onChange={setCount} />}
+      <Stack gap={0}>
+        <ChoiceChips label="Receive squelch" options={SQUELCH} value={toneSquelch} onChange={setToneSquelch} />
+        <Text variant="bodySmall" muted>
+          {toneSquelch
+            ? 'Mutes all but the tone that a repeater is listed as sending. Where the list is wrong, you will not hear it.'
+            : 'You hear everything on the frequency. Only a repeater listed as sending its DCS code gets DCS both ways.'}
+        </Text>
+      </Stack>
+      {remarks.length > 0 && <Section title="In this file">{remarks.map(remark => <Notice key={remark} tone="caution">{remark}</Notice>)}</Section>}
+      {station.licenseClass === 'none' && <Notice>No license class is set, so transmit is left on. You need a license to use it.</Notice>}
+    </Screen>
+  )
+}

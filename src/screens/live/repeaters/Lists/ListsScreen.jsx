@@ -1,0 +1,100 @@
+import { useEffect, useRef, useState } from 'react'
+import { useLive } from '../../../../store/apis'
+import { removeDownload, STARTER } from '../../../../store/repeaters'
+import { formatCount, formatDay, formatNumber } from '../../../../tools/format'
+import { SOURCE_NAMES } from '../../../../tools/repeaters/listing'
+import { Button, Fact, Inline, Meter, Panel, Screen, Section, Text, useFeedback } from '../../../../ui'
+import { LiveFrame } from '../../../../ui/live/LiveFrame'
+
+// The server seldom says how much is coming.
+const USUAL_BYTES = 10.5e6
+const LEFT_OUT = { duplicate: 'merged with a duplicate', notAmateur: 'not amateur (GMRS and mistyped frequencies)', noPosition: 'with no usable position', unreadable: 'unreadable' }
+
+function RowCounts ({ facts }) {
+  const leftOut = Object.keys(LEFT_OUT).filter(reason => facts[reason] > 0).map(reason => `${formatNumber(facts[reason])} ${LEFT_OUT[reason]}`)
+  return <Text variant="bodySmall" muted>{formatCount(facts.rows, 'row')}{leftOut.length > 0 && `: ${leftOut.join(', ')}`}.</Text>
+}
+
+function Progress ({ progress, onCancel }) {
+  const { stage, loaded = 0, total } = progress ?? {}
+  // A compressed reply's stated size is below what arrives.
+  const fraction = stage === 'sorting' ? 1 : Math.min(0.95, loaded / (total >= loaded && total ? total : USUAL_BYTES))
+  const words = { downloading: `Downloading: ${formatNumber(loaded / 1e6, 1)} MB`, sorting: 'Sorting the list by area' }[stage] ?? 'Connecting'
+  return (
+    <Panel>
+      <Text variant="titleMedium">{words}…</Text>
+      <Meter parts={[{ fraction }]} />
+      <Text variant="bodySmall" muted>Stay on this screen. The list that you have is kept until the new one is complete.</Text>
+      <Button kind="outlined" label="Cancel" onPress={onCancel} />
+    </Panel>
+  )
+}
+
+function Download ({ startAtOnce, onRemoved }) {
+  const { confirm, tryTo } = useFeedback()
+  const live = useLive('repeaters', {}, { manual: true })
+  const { payload, failure, isLoading, progress, refresh, cancel } = live
+  const [wasAsked, setWasAsked] = useState(false)
+  const shouldStart = useRef(startAtOnce)
+
+  function start () {
+    setWasAsked(true)
+    refresh()
+  }
+
+  useEffect(() => {
+    if (isLoading || !shouldStart.current) return
+    shouldStart.current = false
+    start()
+  })
+
+  async function remove () {
+    const question = { title: 'Remove the downloaded list?', message: 'The built-in list and your saved repeaters stay.', confirmLabel: 'Remove' }
+    if (await confirm(question) && await tryTo(removeDownload)) onRemoved()
+  }
+
+  if (isLoading) return wasAsked && <Progress progress={progress} onCancel={cancel} />
+  if (!payload && (!failure || failure.kind === 'canceled')) return <Button icon="download" label="Download the full list" onPress={start} />
+  return (
+    <>
+      <LiveFrame live={{ ...live, refresh: start }}>
+        {facts => (
+          <Panel>
+            <Inline><Fact label="repeaters on this phone, from both lists" value={formatNumber(facts.total)} /></Inline>
+            <RowCounts facts={facts} />
+          </Panel>
+        )}
+      </LiveFrame>
+      {payload && <Button kind="outlined" label="Remove download" onPress={remove} />}
+    </>
+  )
+}
+
+// With the param `download`, it starts at once.
+export default function ListsScreen ({ route }) {
+  const [removals, setRemovals] = useState(0)
+  return (
+    <Screen>
+      <Section title={`Worldwide: ${SOURCE_NAMES.hearham}`}>
+        <Text variant="bodyMedium">
+          About 25,000 repeaters, digital ones too, in one 10 MB download. After that every place works with no signal, and your location is never sent.
+        </Text>
+        <Download key={removals} startAtOnce={removals === 0 && route.params?.download} onRemoved={() => setRemovals(removals + 1)} />
+      </Section>
+      <Section title={`Built in: ${SOURCE_NAMES.ard}`}>
+        {STARTER.total === 0
+          ? <Text variant="bodyMedium">This build was made without it.</Text>
+          : (
+              <>
+                <Text variant="bodyMedium">
+                  {formatCount(STARTER.total, 'repeater')} on 2 m, 1.25 m and 70 cm as of {formatDay(STARTER.listedOn)}, in the public domain (CC0). It has none outside these states:
+                </Text>
+                <Text variant="mono">{STARTER.states.join(' ')}</Text>
+                <RowCounts facts={STARTER} />
+              </>
+            )}
+      </Section>
+      <Text variant="bodySmall" muted>Volunteers keep both lists, and entries go out of date. Try a repeater before you depend on it in an emergency.</Text>
+    </Screen>
+  )
+}

@@ -1,0 +1,34 @@
+import { memo } from 'react'
+import { useTheme } from '../../../../styles'
+import { bandOf } from '../../../../tools/bands/bandOf'
+import { formatMHz } from '../../../../tools/format'
+import { describeOffset, describeTone, digitalCodesOf, hasAnalogMode } from '../../../../tools/repeaters/channel'
+import { Icon, Inline, Row, Text } from '../../../../ui'
+import { DistanceLabel } from '../../../../ui/radio/DistanceLabel'
+import { RepeaterTags } from './RepeaterTags'
+
+const STYLES = { shrinking: { flexShrink: 1 } }
+
+// `entry` is { repeater, saved } and goes to `onPress`. Distance is shown from the point `from`, if there is one.
+export const RepeaterRow = memo(function RepeaterRow ({ entry, from, onPress }) {
+  const { bandColor } = useTheme()
+  const { repeater, saved } = entry
+  const settings = [!repeater.receiveOnly && describeOffset(repeater), hasAnalogMode(repeater) && describeTone(repeater), ...digitalCodesOf(repeater), repeater.mode]
+  return (
+    <Row testID="repeater-row" onPress={onPress && (() => onPress(entry))}>
+      <Inline spread>
+        <Inline style={STYLES.shrinking}>
+          <Text variant="monoBold" style={{ color: bandColor(bandOf(repeater.outputMHz)) }}>{formatMHz(repeater.outputMHz)}</Text>
+          <Text variant="monoBold" style={STYLES.shrinking}>{repeater.call || 'No call'}</Text>
+          {saved && <Icon name="star" size={16} color="tertiary" />}
+        </Inline>
+        {from && <DistanceLabel plain point={repeater} from={from} />}
+      </Inline>
+      <Text variant="bodyMedium">{settings.filter(Boolean).join('  ·  ')}</Text>
+      <Inline spread>
+        <Text variant="bodySmall" muted style={STYLES.shrinking}>{[saved && 'Saved', repeater.city].filter(Boolean).join(' · ')}</Text>
+        <RepeaterTags plain repeater={repeater} />
+      </Inline>
+    </Row>
+  )
+})
