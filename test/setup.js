@@ -5,6 +5,7 @@ import { setMapKey } from './fakes/config'
 import { resetDevice } from './fakes/device'
 import { keychain } from './fakes/keychain'
 import { setOnline } from './fakes/netinfo'
+import { resetSpeaker } from './fakes/sound'
 import './network'
 
 jest.mock('@react-native-async-storage/async-storage', () => require('./fakes/asyncStorage'))
@@ -21,6 +22,7 @@ jest.mock('react-native-keychain', () => require('./fakes/keychain'))
 jest.mock('react-native-maps', () => require('./fakes/maps'))
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('react-native-share', () => require('./fakes/device').share)
+jest.mock('react-native-sound', () => require('./fakes/sound'))
 
 setUpTests()
 
@@ -28,6 +30,7 @@ beforeEach(() => {
   disk.reset()
   keychain.reset()
   resetDevice()
+  resetSpeaker()
   setMapKey(undefined)
   setOnline(true)
 })

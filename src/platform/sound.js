@@ -1,0 +1,42 @@
+import BlobUtil from 'react-native-blob-util'
+import Sound from 'react-native-sound'
+import uuid from 'react-native-uuid'
+
+const FILE_PREFIX = 'sound-'
+
+const inCache = name => `${BlobUtil.fs.dirs.CacheDir}/${name}`
+// A file that will not go now goes with the next sweep.
+const remove = path => BlobUtil.fs.unlink(path).catch(() => {})
+
+const load = path => new Promise((resolve, reject) => {
+  // Without the '', the library would take the callback for a folder.
+  const sound = new Sound(path, '', error => error ? reject(new Error(error.message ?? 'the player refused the file')) : resolve(sound))
+})
+
+const playToEnd = (sound, signal) => new Promise((resolve, reject) => {
+  signal.addEventListener('abort', resolve)
+  sound.play(isPlayed => isPlayed ? resolve() : reject(new Error('the player stopped early')))
+})
+
+// Resolves when the sound has ended or `signal` has stopped it, and its file is gone.
+export async function playWav (base64, signal) {
+  const path = inCache(`${FILE_PREFIX}${uuid.v4()}.wav`)
+  let sound
+  try {
+    // Playback sounds with the iPhone's silent switch on.
+    Sound.setCategory('Playback')
+    await BlobUtil.fs.writeFile(path, base64, 'base64')
+    sound = await load(path)
+    if (!signal.aborted) await playToEnd(sound, signal)
+  } finally {
+    // Releasing also stops it.
+    sound?.release()
+    await remove(path)
+  }
+}
+
+// For files left behind when the app was killed while it played.
+export async function removeOldSounds () {
+  const names = await BlobUtil.fs.ls(BlobUtil.fs.dirs.CacheDir).catch(() => [])
+  await Promise.all(names.filter(name => name.startsWith(FILE_PREFIX) && name.endsWith('.wav')).map(name => remove(inCache(name))))
+}

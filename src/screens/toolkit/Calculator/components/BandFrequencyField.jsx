@@ -1,0 +1,24 @@
+import { useMemo } from 'react'
+import { bandPresets } from '../../../../tools/calculators/presets'
+import { formatMHz } from '../../../../tools/format'
+import { ChoiceChips, FrequencyField, Inline, Stack, Text } from '../../../../ui'
+import { PrivilegeBadge } from '../../../../ui/radio/PrivilegeBadge'
+import { useStation } from '../../../../ui/radio/useStation'
+
+// `mhz` is the frequency as it was understood, and is shown back, since 7100 is taken as kHz.
+export function BandFrequencyField ({ mhz, ...field }) {
+  const { licenseClass, homeGrid } = useStation()
+  const presets = useMemo(() => bandPresets(licenseClass, homeGrid).map(preset => ({ value: preset.mhz, label: preset.label })), [licenseClass, homeGrid])
+  return (
+    <Stack gap={0}>
+      <FrequencyField selectTextOnFocus {...field} />
+      <ChoiceChips scroll label="Band presets" options={presets} value={mhz} onChange={preset => field.onChange(formatMHz(preset))} />
+      {mhz !== undefined && (
+        <Inline>
+          <Text variant="mono" muted>{formatMHz(mhz)} MHz</Text>
+          <PrivilegeBadge mhz={mhz} />
+        </Inline>
+      )}
+    </Stack>
+  )
+}

@@ -1,0 +1,43 @@
+import { useMemo, useState } from 'react'
+import { useKeyboardState } from 'react-native-keyboard-controller'
+import { formFields } from '../../../../tools/calculators/catalog'
+import { ChoiceChips, NumberField, Screen, Section, Text, useForm } from '../../../../ui'
+import { useStation } from '../../../../ui/radio/useStation'
+import { BandFrequencyField } from './BandFrequencyField'
+import { ResultLine, Results } from './Results'
+
+export function CalculatorForm ({ calculator }) {
+  const station = useStation()
+  const [methodIndex, setMethodIndex] = useState(0)
+  const method = calculator.methods[methodIndex]
+  const fields = useMemo(() => formFields(calculator, method, station), [calculator, method, station])
+  const form = useForm(fields, { check: method.check, live: true })
+  const results = form.isValid ? method.compute(form.values) : null
+  // The keyboard covers the results just when they change.
+  const isTyping = useKeyboardState(keyboard => keyboard.isVisible)
+
+  return (
+    <Screen footer={isTyping ? <ResultLine results={results} /> : null}>
+      {calculator.methods.length > 1 && (
+        <ChoiceChips
+          label={calculator.methodLabel ?? 'Start from'}
+          options={calculator.methods.map(({ label }, value) => ({ value, label }))}
+          value={methodIndex}
+          onChange={setMethodIndex}
+        />
+      )}
+      {method.fields.map(field => <Field key={field.name} field={field} form={form} />)}
+      <Results results={results} />
+      <Section title="Formula">
+        {method.formulas.map(formula => <Text key={formula} variant="mono">{formula}</Text>)}
+        {method.note && <Text variant="bodyMedium" muted>{method.note}</Text>}
+      </Section>
+    </Screen>
+  )
+}
+
+function Field ({ field: { kind, name, label, unit, unitFrom, hint, options }, form }) {
+  if (kind === 'frequency') return <BandFrequencyField mhz={form.values[name]} {...form.field(name)} />
+  if (kind === 'choice') return <ChoiceChips label={label} options={options} {...form.field(name)} />
+  return <NumberField selectTextOnFocus label={label} unit={unit ?? form.typed[unitFrom]} hint={hint} {...form.field(name)} />
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo, useMemo } from 'react'
+import { upcomingContests } from '../../../tools/contests/schedule'
+import { MINUTE_MS } from '../../../tools/contests/times'
+import { ListScreen, Notice, Section, Stack, Text, useNow } from '../../../ui'
+import { useStation } from '../../../ui/radio/useStation'
+import { Clocks } from './components/Clocks'
+import { ContestRow } from './components/ContestRow'
+import { SunTimes } from './components/SunTimes'
+
+const CREDIT = 'Rules and times: contest-calendar by Joseph Leone W4GGJ, CC BY 4.0, adapted. Dates are worked out from the rules, so check with the sponsor.'
+
+export default function ContestClockScreen () {
+  const minute = Math.floor(useNow(1000) / MINUTE_MS) * MINUTE_MS
+  return <ContestList now={minute} />
+}
+
+// Drawn again only when the minute changes.
+const ContestList = memo(function ContestList ({ now }) {
+  const navigation = useNavigation()
+  const { licenseClass, homeGrid } = useStation()
+  const runnings = useMemo(() => upcomingContests(now), [now])
+  const toSettings = label => ({ label, onPress: () => navigation.navigate('Settings') })
+
+  const header = (
+    <>
+      <Stack padded>
+        <Clocks />
+        {homeGrid ? <SunTimes homeGrid={homeGrid} now={now} /> : <Notice action={toSettings('Set grid')}>Set your home grid to see sunrise and sunset.</Notice>}
+        {licenseClass === 'none' && <Notice action={toSettings('Set class')}>Set your license class to see what you can work.</Notice>}
+      </Stack>
+      <Section flush title="Contests, soonest first" />
+    </>
+  )
+
+  return (
+    <ListScreen
+      data={runnings}
+      keyExtractor={({ contest }) => contest.name}
+      renderItem={({ item }) => <ContestRow running={item} now={now} licenseClass={licenseClass} homeGrid={homeGrid} />}
+      header={header}
+      footer={<Stack padded><Text variant="bodySmall" muted>{CREDIT}</Text></Stack>}
+    />
+  )
+})

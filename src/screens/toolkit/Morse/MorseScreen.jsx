@@ -1,0 +1,90 @@
+import { useState } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+import { saveSettings, selectSettings } from '../../../store/settings'
+import { drawItem, LAST_LESSON } from '../../../tools/morse/drills'
+import { checkMorseSpeeds, morseFields } from '../../../tools/morse/settings'
+import { Button, Chip, ChoiceChips, CodeField, Inline, Notice, Screen, useFeedback, useForm } from '../../../ui'
+import { Lesson } from './components/Lesson'
+import { Score } from './components/Score'
+import { SoundFields } from './components/SoundFields'
+import { useDrill } from './useDrill'
+import { usePlayer } from './usePlayer'
+
+const LONGEST_COPY = 60
+const MODES = [
+  { value: 'characters', label: 'Characters', hint: 'Type the character that you hear.' },
+  { value: 'groups', label: 'Groups', hint: 'Type the five characters as they come.' },
+  { value: 'callsigns', label: 'Callsigns', hint: 'Type the call as it comes.' },
+  { value: 'headCopy', label: 'Head-copy', hint: 'Hold the words in your head, and type once the sound ends.' }
+]
+
+export default function MorseScreen () {
+  const dispatch = useDispatch()
+  const { tryTo } = useFeedback()
+  const settings = useSelector(selectSettings)
+  const { callsign, homeGrid, morseLesson: lesson = 1 } = settings
+  const [mode, setMode] = useState('characters')
+  const [usesAllCharacters, setUsesAllCharacters] = useState(false)
+  const sound = useForm(morseFields(settings), { check: checkMorseSpeeds, live: true })
+  const player = usePlayer()
+  const drill = useDrill()
+  const isAwaitingCopy = Boolean(drill.sent) && !drill.grade
+  const followsLesson = mode === 'characters' || (mode === 'groups' && !usesAllCharacters)
+  const isListeningOnly = mode === 'headCopy' && player.isPlaying
+
+  const send = text => sound.isValid && player.play(text, sound.values)
+
+  function sendNext () {
+    if (!sound.isValid) return
+    const text = drawItem(mode, { lesson: followsLesson ? lesson : LAST_LESSON, callsign, homeGrid }, Math.random)
+    drill.begin(text)
+    send(text)
+  }
+
+  function check () {
+    player.stop()
+    drill.check()
+  }
+
+  const startingOver = change => value => {
+    player.stop()
+    drill.reset()
+    change(value)
+  }
+
+  const footer = (
+    <>
+      {!sound.isValid && <Notice tone="bad">Fix the speed or tone first.</Notice>}
+      {player.failure && <Notice tone="bad">{player.failure}</Notice>}
+      <Inline>
+        {drill.sent && (player.isPlaying
+          ? <Button kind="outlined" icon="stop" label="Stop" onPress={player.stop} />
+          : <Button kind="outlined" icon="replay" label="Replay" disabled={!sound.isValid} onPress={() => send(drill.sent)} />)}
+        {isAwaitingCopy
+          ? <Button grow icon="check" label="Check" onPress={check} />
+          : <Button grow icon="play" label={drill.sent ? 'Next' : 'Play'} disabled={!sound.isValid} onPress={sendNext} />}
+      </Inline>
+    </>
+  )
+
+  return (
+    <Screen footer={footer}>
+      <ChoiceChips hideLabel label="Mode" options={MODES} value={mode} onChange={startingOver(setMode)} />
+      <Score grade={drill.grade} total={drill.total} isPlaying={player.isPlaying} isAwaitingCopy={isAwaitingCopy} />
+      <CodeField
+        label="Your copy"
+        hint={MODES.find(({ value }) => value === mode).hint}
+        value={drill.copy}
+        maxLength={LONGEST_COPY}
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        // Ignoring keys, unlike disabling the field, keeps the keyboard up between items.
+        onChange={copy => isAwaitingCopy && !isListeningOnly && drill.setCopy(copy)}
+        onSubmitEditing={isAwaitingCopy ? check : sendNext}
+      />
+      {mode === 'groups' && <Inline><Chip label="Use every character" selected={usesAllCharacters} onPress={() => startingOver(setUsesAllCharacters)(!usesAllCharacters)} /></Inline>}
+      {followsLesson && <Lesson lesson={lesson} onHear={send} onChange={startingOver(morseLesson => tryTo(() => dispatch(saveSettings({ morseLesson }))))} />}
+      <SoundFields form={sound} />
+    </Screen>
+  )
+}

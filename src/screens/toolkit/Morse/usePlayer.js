@@ -1,0 +1,45 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { useCallback, useEffect, useRef, useState } from 'react'
+import { AppState } from 'react-native'
+import { playWav, removeOldSounds } from '../../../platform/sound'
+import { renderMorse } from '../../../tools/morse/audio'
+
+// Plays one text at a time, and falls silent when the screen or the app is left.
+export function usePlayer () {
+  const [isPlaying, setIsPlaying] = useState(false)
+  const [failure, setFailure] = useState(null)
+  const current = useRef(null)
+
+  const stop = useCallback(() => {
+    current.current?.abort()
+    setIsPlaying(false)
+  }, [])
+
+  useEffect(() => {
+    removeOldSounds()
+  }, [])
+
+  useFocusEffect(useCallback(() => {
+    const subscription = AppState.addEventListener('change', state => state === 'background' && stop())
+    return () => {
+      subscription.remove()
+      stop()
+    }
+  }, [stop]))
+
+  async function play (text, sound) {
+    stop()
+    const playback = new AbortController()
+    current.current = playback
+    setFailure(null)
+    setIsPlaying(true)
+    try {
+      await playWav(renderMorse(text, sound), playback.signal)
+    } catch (error) {
+      if (!playback.signal.aborted) setFailure(`The sound could not be played: ${error.message}`)
+    }
+    if (!playback.signal.aborted) setIsPlaying(false)
+  }
+
+  return { isPlaying, failure, play, stop }
+}

@@ -1,0 +1,34 @@
+import { BANDS, chartFor } from '../bands/chart.js'
+import { CLASS_NAMES, POOLS } from '../classes.js'
+import { groupBy } from '../collections.js'
+
+const SIX_METERS_UP = '6m+'
+
+const isOnBand = (segment, band) => band === SIX_METERS_UP ? segment.lowMHz >= 50 : segment.band === band
+const bandName = band => band === SIX_METERS_UP ? '6 m and up' : BANDS.find(({ id }) => id === band).name
+
+function segmentsOpenTo (licenseClass, homeGrid, band, mode) {
+  return chartFor(licenseClass, homeGrid).segments.filter(segment => isOnBand(segment, band) && segment.modes.includes(mode))
+}
+
+// Such as 'CW: 80, 40, 15, 10 m', with the modes that share their bands on one line.
+function describeOpenings ({ modes, bands }, licenseClass, homeGrid) {
+  const bandsFor = mode => bands.filter(band => segmentsOpenTo(licenseClass, homeGrid, band, mode).length > 0).map(bandName).join(', ').replace(/ m(?=, \d+ m(,|$))/g, '')
+  return [...groupBy(modes, bandsFor)]
+    .filter(([bandList]) => bandList)
+    .map(([bandList, sharing]) => `${sharing.join(', ').replace(/^./, first => first.toUpperCase())}: ${bandList}`)
+}
+
+// What the class can work in a contest: { status: 'all', 'part', 'closed' or 'noClass', label, lines }.
+// Where it can work nothing, the lines give the contest's own modes and bands.
+export function contestAccess (contest, licenseClass, homeGrid) {
+  const linesFor = someClass => describeOpenings(contest, someClass, homeGrid)
+  if (licenseClass === 'none') return { status: 'noClass', label: null, lines: linesFor('E') }
+  const lines = linesFor(licenseClass)
+  if (lines.length === 0) return { status: 'closed', label: `Needs ${CLASS_NAMES[POOLS.find(higher => linesFor(higher).length > 0)]}`, lines: linesFor('E') }
+
+  const segmentCount = someClass => contest.bands.flatMap(band => contest.modes.flatMap(mode => segmentsOpenTo(someClass, homeGrid, band, mode))).length
+  return segmentCount(licenseClass) === segmentCount('E')
+    ? { status: 'all', label: 'All yours', lines }
+    : { status: 'part', label: `${CLASS_NAMES[licenseClass]} segments`, lines }
+}
