@@ -1,2 +1,3 @@
 export const LOG_ROUTES = [
+  { name: 'QsoEditor', title: 'Contact', load: () => require('./QsoEditor/QsoEditorScreen') }
 ]

@@ -3,7 +3,7 @@ import { callookReply, hamqthReply, qrzReply, solarReply, spotRow } from '../../
 import { readHamqth, readQrz } from './callbooks.js'
 import { readCallook } from './callook.js'
 import { readSolar } from './solar.js'
-import { readSpots } from './spots.js'
+import { formatSpotTime, readSpots } from './spots.js'
 import { draftFromStation, hasExpired, settingsOffer } from './station.js'
 
 const stationFrom = values => readCallook(callookReply(values)).station
@@ -112,6 +112,11 @@ describe('spots', () => {
 
   test('keeps the newest spot of an activator in a park', () => {
     expect(spotsFrom([spotRow({ frequency: '7200', spotTime: '2027-01-05T19:00:00' }), spotRow()]).spots.map(spot => spot.mhz)).toEqual([7.2])
+  })
+
+  test.each([[-1, '18:04 UTC · 0 min ago'], [59, '18:04 UTC · 59 min ago'], [60, 'Jan 5, 2027, 18:04 UTC']])('%d minutes on, its time reads %s', (minutes, text) => {
+    const spottedAt = Date.UTC(2027, 0, 5, 18, 4)
+    expect(formatSpotTime(spottedAt, spottedAt + minutes * 60000)).toBe(text)
   })
 
   test('any value in any field loses no other row', () => {

@@ -1,4 +1,5 @@
 import { bandOf } from '../bands/bandOf.js'
+import { formatUtcTime } from '../format.js'
 import { parseCall } from '../input/index.js'
 import { parsePark } from '../log/qso.js'
 import { gridOf, numberOf, textOf, timeOf } from './values.js'
@@ -39,3 +40,9 @@ export function readSpots (text) {
 }
 
 export const draftFromSpot = ({ call, mhz, mode, grid, parkRef }) => ({ call, freqMHz: mhz, mode, grid, parkRef })
+
+// A spot over an hour old comes from saved data, and shows its date.
+export function formatSpotTime (spottedAt, now) {
+  const minutes = Math.max(0, Math.floor((now - spottedAt) / 60000))
+  return minutes < 60 ? `${new Date(spottedAt).toISOString().slice(11, 16)} UTC · ${minutes} min ago` : formatUtcTime(spottedAt)
+}

@@ -5,7 +5,7 @@ import { writeAdif } from './adif.js'
 import { toAsciiLine } from './ascii.js'
 import { writeLogCsv } from './logCsv.js'
 import { parseMode } from './modes.js'
-import { createQso, QSO_FIELDS, reviseQso } from './qso.js'
+import { createQso, QSO_FIELDS, reviseQso, typedFieldsOf } from './qso.js'
 
 const STATION = { callsign: 'W2NEW', homeGrid: 'FN20XR' }
 const qso = fields => ({ id: '1', call: 'K1ABC', timeOnUtc: '2027-01-05T18:04:59.000Z', band: '20m', freqMHz: 14.074, mode: 'FT8', ...fields })
@@ -46,11 +46,13 @@ describe('the fields of a contact', () => {
     expect(QSO_FIELDS[name](typed).error).toMatch(message)
   })
 
+  test.each([0.1375, 14.074, 7.0325, 3400.1, 10120, 10368.1, 24192, 144200])('%d MHz is the same after an edit that leaves it alone', freqMHz => {
+    expect(QSO_FIELDS.freqMHz(typedFieldsOf({ freqMHz }, 0).freqMHz).value).toBe(freqMHz)
+  })
+
   test('an edit moves the band with the frequency and keeps the station of the day', () => {
-    const made = createQso({ call: 'K1ABC', freqMHz: 14.074 }, { id: 'a', now: 0, callsign: 'KD2OLD', homeGrid: 'FN31' })
-    expect(reviseQso(made, { freqMHz: 7.074 }, 1000)).toMatchObject({
-      band: '40m', myCall: 'KD2OLD', myGrid: 'FN31', createdAt: '1970-01-01T00:00:00.000Z', updatedAt: '1970-01-01T00:00:01.000Z'
-    })
+    const made = createQso({ call: 'K1ABC', freqMHz: 14.074 }, { callsign: 'KD2OLD', homeGrid: 'FN31' })
+    expect(reviseQso(made, { freqMHz: 7.074 })).toEqual({ call: 'K1ABC', freqMHz: 7.074, band: '40m', myCall: 'KD2OLD', myGrid: 'FN31' })
   })
 })
 

@@ -36,13 +36,16 @@ export const QSO_FIELDS = {
   notes: optional(textUpTo(LONGEST_NOTE))
 }
 
-export function reviseQso (qso, fields, now) {
-  return { ...qso, ...fields, band: bandOf(fields.freqMHz), updatedAt: new Date(now).toISOString() }
+// A contact or a draft as the form shows it. The unit is spelled out where a bare number could be read as kHz.
+export function typedFieldsOf (qso, now) {
+  const dial = qso.freqMHz && formatMHz(qso.freqMHz)
+  const freqMHz = dial && parseFrequency(dial).value !== qso.freqMHz ? `${dial} MHz` : dial
+  return { ...qso, freqMHz, timeOnUtc: qso.timeOnUtc ? Date.parse(qso.timeOnUtc) : now }
 }
 
-export function createQso (fields, { id, now, callsign, homeGrid }) {
-  return reviseQso({ id, myCall: callsign || null, myGrid: homeGrid || null, createdAt: new Date(now).toISOString() }, fields, now)
-}
+export const reviseQso = (qso, fields) => ({ ...qso, ...fields, band: bandOf(fields.freqMHz) })
+
+export const createQso = (fields, { callsign, homeGrid }) => reviseQso({ myCall: callsign, myGrid: homeGrid }, fields)
 
 // Today's settings stand in only where the user had set none when the contact was made.
 export const ownStationOf = (qso, { callsign, homeGrid }) => ({ myCall: qso.myCall ?? callsign, myGrid: qso.myGrid ?? homeGrid })

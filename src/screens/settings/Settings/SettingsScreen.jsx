@@ -4,6 +4,7 @@ import { CLASS_NAMES, nextClassUp, POOLS } from '../../../tools/classes'
 import { checkMorseSpeeds, morseFields } from '../../../tools/morse/settings'
 import { ChoiceChips, FormScreen, NumberField, Section, useForm } from '../../../ui'
 import { DisplaySection } from './components/DisplaySection'
+import { LiveDataSection } from './components/LiveDataSection'
 import { StationFields } from './components/StationFields'
 import { stationFields } from './stationForm'
 
@@ -35,6 +36,7 @@ export default function SettingsScreen () {
         <NumberField label="Tone" unit="Hz" {...form.field('toneHz')} />
       </Section>
       <DisplaySection />
+      <LiveDataSection />
     </FormScreen>
   )
 }

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { Keyboard } from 'react-native'
+import { useSelector } from 'react-redux'
+import { selectSettings } from '../../../store/settings'
+import { parseCall } from '../../../tools/input'
+import { CALLBOOK_NAMES } from '../../../tools/live/callbooks'
+import { Button, CallField, ChoiceChips, Screen, Text, useForm } from '../../../ui'
+import { LookupResult } from './components/LookupResult'
+
+export default function CallLookupScreen ({ route }) {
+  const givenCall = route.params?.call ?? ''
+  return <CallLookup key={givenCall} givenCall={givenCall} />
+}
+
+function CallLookup ({ givenCall }) {
+  const navigation = useNavigation()
+  const { worldwideService } = useSelector(selectSettings)
+  const form = useForm({ call: { initial: givenCall, parse: parseCall } })
+  // The count makes a second tap ask again for the same call.
+  const [asked, setAsked] = useState({ call: form.values.call, count: 0 })
+  const [reach, setReach] = useState('us')
+  const hasAccount = worldwideService !== 'none'
+  const provider = hasAccount && reach === 'worldwide' ? worldwideService : 'callook'
+
+  function lookUp () {
+    if (!form.validate()) return
+    Keyboard.dismiss()
+    setAsked({ call: form.values.call, count: asked.count + 1 })
+  }
+
+  // The refusal is taken down, since it will not be about the new password.
+  function changeAccount () {
+    setAsked({ ...asked, call: null })
+    navigation.navigate('LookupAccount')
+  }
+
+  return (
+    <Screen>
+      <CallField returnKeyType="search" onSubmitEditing={lookUp} {...form.field('call')} />
+      {hasAccount && (
+        <ChoiceChips
+          hideLabel
+          label="Source"
+          options={[{ value: 'us', label: 'US (FCC)' }, { value: 'worldwide', label: `Worldwide (${CALLBOOK_NAMES[worldwideService]})` }]}
+          value={reach}
+          onChange={setReach}
+        />
+      )}
+      <Button icon="magnify" label="Look up" onPress={lookUp} />
+      {asked.call
+        ? <LookupResult key={asked.count} call={asked.call} provider={provider} onUseUs={() => setReach('us')} onChangeAccount={changeAccount} />
+        : <Text variant="bodyMedium" muted>US calls need no account.{!hasAccount && ' For the rest of the world, add your QRZ.com or HamQTH account in Settings.'}</Text>}
+    </Screen>
+  )
+}

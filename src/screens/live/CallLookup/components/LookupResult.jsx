@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
+import { useLive } from '../../../../store/apis'
+import { selectSettings } from '../../../../store/settings'
+import { draftFromStation } from '../../../../tools/live/station'
+import { Button, Panel, Text } from '../../../../ui'
+import { LiveFrame } from '../../../../ui/live/LiveFrame'
+import { StationCard } from './StationCard'
+
+export function LookupResult ({ call, provider, onUseUs, onChangeAccount }) {
+  const navigation = useNavigation()
+  const { credentialsRef } = useSelector(selectSettings)
+  const isUs = provider === 'callook'
+  const live = useLive(provider, isUs ? { call } : { call, credentialsRef })
+
+  return (
+    <>
+      <LiveFrame live={live} refusalAction={{ label: 'Use US lookup', onPress: onUseUs }}>
+        {({ station, notice }) => (
+          <>
+            {station
+              ? <StationCard station={station} askedCall={call} />
+              : (
+                  <Panel gap={0.5}>
+                    <Text variant="titleLarge">No record for {call}</Text>
+                    <Text variant="bodyMedium" muted>Check the spelling.{isUs && ' This source lists US licenses only.'}</Text>
+                  </Panel>
+                )}
+            {Boolean(notice) && <Text variant="bodySmall" muted>{live.source} says: {notice}</Text>}
+            <Button kind="tonal" icon="notebook-plus-outline" label="Log contact" onPress={() => navigation.navigate('QsoEditor', { draft: draftFromStation(call, station) })} />
+          </>
+        )}
+      </LiveFrame>
+      {live.failure?.kind === 'refused' && <Button kind="outlined" label="Enter the password again" onPress={onChangeAccount} />}
+    </>
+  )
+}

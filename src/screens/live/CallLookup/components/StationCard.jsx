@@ -1,0 +1,31 @@
+import { formatDay } from '../../../../tools/format'
+import { hasExpired } from '../../../../tools/live/station'
+import { Fact, IconButton, Inline, Panel, Stack, Tag, Text, useFeedback } from '../../../../ui'
+import { DistanceLabel } from '../../../../ui/radio/DistanceLabel'
+
+const ABSENT = 'Not listed'
+
+export function StationCard ({ station, askedCall }) {
+  const { copy } = useFeedback()
+  const isExpired = hasExpired(station, Date.now())
+  return (
+    <Panel>
+      <Stack gap={0.25}>
+        <Inline spread>
+          <Text role="heading" variant="monoLarge">{station.call}</Text>
+          <IconButton icon="content-copy" label="Copy callsign" onPress={() => copy(station.call)} />
+        </Inline>
+        {station.call !== askedCall && <Text variant="bodySmall" muted>The record found for {askedCall}</Text>}
+        {Boolean(station.name) && <Text variant="titleMedium">{station.name}</Text>}
+        {Boolean(station.place) && <Text variant="bodyMedium" muted>{station.place}</Text>}
+      </Stack>
+      {isExpired && <Inline><Tag tone="bad" icon="alert-circle-outline" label="License expired" /></Inline>}
+      <Inline gap={2}>
+        <Fact variant="titleMedium" label="Class" value={station.className ?? ABSENT} />
+        <Fact variant="titleMedium" label="Grid" value={station.grid ?? ABSENT} />
+        <Fact variant="titleMedium" label={isExpired ? 'Expired' : 'Expires'} value={station.expiresOn ? formatDay(station.expiresOn) : ABSENT} />
+      </Inline>
+      <DistanceLabel grid={station.grid} />
+    </Panel>
+  )
+}

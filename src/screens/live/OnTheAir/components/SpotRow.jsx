@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native'
+import { draftFromSpot, formatSpotTime } from '../../../../tools/live/spots'
+import { Inline, Row, Tag, Text } from '../../../../ui'
+import { DialLabel } from '../../../../ui/live/DialLabel'
+import { DistanceLabel } from '../../../../ui/radio/DistanceLabel'
+import { PrivilegeBadge } from '../../../../ui/radio/PrivilegeBadge'
+
+export function SpotRow ({ spot, now }) {
+  const navigation = useNavigation()
+  return (
+    <Row accessibilityHint="Logs a contact" onPress={() => navigation.navigate('QsoEditor', { draft: draftFromSpot(spot) })}>
+      <Inline spread>
+        <Text variant="monoBold">{spot.call}</Text>
+        <Text variant="bodySmall" muted>{formatSpotTime(spot.spottedAt, now)}</Text>
+      </Inline>
+      <DialLabel mhz={spot.mhz} band={spot.band} mode={spot.mode} />
+      <Text variant="bodyMedium" muted>{[spot.parkRef, spot.parkName].filter(Boolean).join(' · ')}</Text>
+      <Inline>
+        {spot.hasLeft && <Tag tone="caution" icon="power" label="QRT: off the air" />}
+        <PrivilegeBadge plain mhz={spot.mhz} mode={spot.mode} />
+        <DistanceLabel plain grid={spot.grid} />
+      </Inline>
+    </Row>
+  )
+}

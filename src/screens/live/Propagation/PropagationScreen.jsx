@@ -1,0 +1,30 @@
+import { useLive } from '../../../store/apis'
+import { formatUtcTime } from '../../../tools/format'
+import { Fact, Inline, Panel, Screen, Text } from '../../../ui'
+import { LiveFrame } from '../../../ui/live/LiveFrame'
+import { BandConditions } from './components/BandConditions'
+
+const INDICES = { flux: 'Solar flux', sunspots: 'Sunspots', aIndex: 'A index', kIndex: 'K index' }
+
+export default function PropagationScreen () {
+  const live = useLive('solar')
+  return (
+    <Screen>
+      <LiveFrame live={live}>
+        {solar => (
+          <>
+            <Panel>
+              <Inline gap={2}>
+                {Object.entries(INDICES).map(([name, label]) => (
+                  <Fact key={name} label={label} value={String(solar[name] ?? 'No report')} variant={solar[name] === null ? 'bodyLarge' : undefined} />
+                ))}
+              </Inline>
+              {solar.updatedAt !== null && <Text variant="bodySmall" muted>Report of {formatUtcTime(solar.updatedAt)}</Text>}
+            </Panel>
+            <BandConditions conditions={solar.conditions} />
+          </>
+        )}
+      </LiveFrame>
+    </Screen>
+  )
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from '@react-navigation/native'
+import { formatUtcTime } from '../../../../tools/format'
+import { gridCenter } from '../../../../tools/geo/grid'
+import { Inline, Row, Text } from '../../../../ui'
+import { DialLabel } from '../../../../ui/live/DialLabel'
+import { DistanceLabel } from '../../../../ui/radio/DistanceLabel'
+
+export function QsoRow ({ qso }) {
+  const navigation = useNavigation()
+  const remarks = [qso.parkRef, qso.notes].filter(Boolean).join(' · ')
+  return (
+    <Row onPress={() => navigation.navigate('QsoEditor', { id: qso.id })}>
+      <Inline spread>
+        <Text variant="monoBold">{qso.call}</Text>
+        <Text variant="bodySmall" muted>{formatUtcTime(qso.timeOnUtc)}</Text>
+      </Inline>
+      <Inline spread>
+        <DialLabel mhz={qso.freqMHz} band={qso.band} mode={qso.mode} />
+        <DistanceLabel plain grid={qso.grid} from={qso.myGrid && gridCenter(qso.myGrid)} />
+      </Inline>
+      {remarks !== '' && <Text variant="bodyMedium" muted numberOfLines={1}>{remarks}</Text>}
+    </Row>
+  )
+}

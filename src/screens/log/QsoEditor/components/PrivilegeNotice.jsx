@@ -1,0 +1,12 @@
+import { judgeDial } from '../../../../tools/bands/verdict'
+import { CLASS_NAMES } from '../../../../tools/classes'
+import { Notice } from '../../../../ui'
+import { useStation } from '../../../../ui/radio/useStation'
+
+// Never blocks a save: the user may have been abroad, or beside a control operator.
+export function PrivilegeNotice ({ mhz, mode }) {
+  const { licenseClass, homeGrid } = useStation()
+  if (licenseClass === 'none') return null
+  const { usable, label } = judgeDial({ mhz, mode, licenseClass, homeGrid })
+  return !usable && <Notice tone="caution">Outside your {CLASS_NAMES[licenseClass]} privileges: {label}. You can still log it.</Notice>
+}

@@ -1,0 +1,55 @@
+import { useDispatch } from 'react-redux'
+import { deleteQso, saveQso } from '../../../../store/log'
+import { bandOf } from '../../../../tools/bands/bandOf'
+import { formatMHz } from '../../../../tools/format'
+import { COMMON_MODES } from '../../../../tools/log/modes'
+import { QSO_FIELDS, typedFieldsOf } from '../../../../tools/log/qso'
+import { CallField, ChoiceChips, CodeField, DateTimeField, FormScreen, FrequencyField, GridField, Inline, RstField, Stack, TextField, useFeedback, useForm } from '../../../../ui'
+import { PrivilegeNotice } from './PrivilegeNotice'
+
+const MODE_OPTIONS = COMMON_MODES.map(mode => ({ value: mode, label: mode }))
+
+export function QsoForm ({ existing, draft }) {
+  const dispatch = useDispatch()
+  const { toast } = useFeedback()
+  const initial = typedFieldsOf(existing ?? draft ?? {}, Date.now())
+  const form = useForm(Object.fromEntries(Object.entries(QSO_FIELDS).map(([name, parse]) => [name, { initial: initial[name], parse }])))
+  const { freqMHz, mode } = form.values
+
+  async function save (fields) {
+    await dispatch(saveQso(fields, existing))
+    // A draft comes from another screen, where the new row is not in sight.
+    if (draft) toast(`Logged ${fields.call}`)
+  }
+
+  const deletion = existing && {
+    label: 'Delete',
+    kind: 'danger',
+    confirm: { title: `Delete the contact with ${existing.call}?`, message: 'This cannot be undone.', confirmLabel: 'Delete' },
+    run: () => dispatch(deleteQso(existing.id))
+  }
+
+  return (
+    <FormScreen form={form} onSave={save} secondary={deletion}>
+      <CallField autoFocus={!existing && !draft} {...form.field('call')} />
+      <DateTimeField label="Date and time (UTC)" {...form.field('timeOnUtc')} />
+      <FrequencyField hint={freqMHz ? `Band: ${bandOf(freqMHz)} · ${formatMHz(freqMHz)} MHz` : 'The band follows the frequency.'} {...form.field('freqMHz')} />
+      <Stack gap={0.5}>
+        <CodeField label="Mode" {...form.field('mode')} />
+        <ChoiceChips scroll label="Common modes" options={MODE_OPTIONS} value={mode} onChange={form.field('mode').onChange} />
+      </Stack>
+      {Boolean(freqMHz) && <PrivilegeNotice mhz={freqMHz} mode={mode} />}
+      <Inline gap={2} style={STYLES.pair}>
+        <RstField label="RST sent" style={STYLES.half} {...form.field('rstSent')} />
+        <RstField label="RST received" style={STYLES.half} {...form.field('rstRcvd')} />
+      </Inline>
+      <Inline gap={2} style={STYLES.pair}>
+        <GridField label="Their grid" style={STYLES.half} {...form.field('grid')} />
+        <CodeField label="Their park" style={STYLES.half} {...form.field('parkRef')} />
+      </Inline>
+      <TextField label="Notes" multiline {...form.field('notes')} />
+    </FormScreen>
+  )
+}
+
+const STYLES = { pair: { alignItems: 'flex-start' }, half: { flexGrow: 1, flexBasis: 120 } }

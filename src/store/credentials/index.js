@@ -1,0 +1,29 @@
+import { textUpTo } from '../../tools/input'
+import { saveSettings } from '../settings'
+import { ACCOUNT_REF, removeAccount, writeAccount } from './account'
+
+const LONGEST_FIELD = 200
+
+export const ACCOUNT_FIELDS = {
+  username: textUpTo(LONGEST_FIELD, 'Enter your user name'),
+  // Checked like any text, but kept as typed: spaces at its ends may be part of it.
+  password (typed) {
+    const { error } = textUpTo(LONGEST_FIELD, 'Enter your password')(typed)
+    return error ? { error } : { value: typed }
+  }
+}
+
+function keychainRefused () {
+  throw new Error('Nothing was changed: the phone’s keychain refused. Try again.')
+}
+
+// The account goes straight to the keychain. No Redux action ever carries it.
+export const saveLookupAccount = ({ service, username, password }) => async dispatch => {
+  await writeAccount(ACCOUNT_REF, { service, username, password }).catch(keychainRefused)
+  await dispatch(saveSettings({ worldwideService: service, credentialsRef: ACCOUNT_REF }))
+}
+
+export const forgetLookupAccount = () => async dispatch => {
+  await removeAccount(ACCOUNT_REF).catch(keychainRefused)
+  await dispatch(saveSettings({ worldwideService: 'none', credentialsRef: null }))
+}

@@ -1,0 +1,34 @@
+import { writeAdif } from '../../tools/log/adif'
+import { createLogOrder } from '../../tools/log/listing'
+import { writeLogCsv } from '../../tools/log/logCsv'
+import { createQso, reviseQso } from '../../tools/log/qso'
+import { deleteRecord, saveRecord, selectPages } from '../records'
+import { selectSettings } from '../settings'
+
+export const QSOS = 'qsos'
+
+const NO_PAGES = []
+const orderOf = createLogOrder()
+
+export const selectQsos = state => orderOf(selectPages(state, QSOS) ?? NO_PAGES)
+
+// `fields` are the values of QSO_FIELDS, and `existing` is the contact being edited, if any.
+export const saveQso = (fields, existing) => (dispatch, getState) => {
+  const qso = existing ? reviseQso(existing, fields) : createQso(fields, selectSettings(getState()))
+  return dispatch(saveRecord(QSOS, qso))
+}
+
+export const deleteQso = id => deleteRecord(QSOS, id)
+
+const FORMATS = {
+  ADIF: { write: writeAdif, extension: 'adi', mimeType: 'application/octet-stream' },
+  CSV: { write: writeLogCsv, extension: 'csv', mimeType: 'text/csv' }
+}
+
+// The whole log, oldest first, as a file for the share sheet.
+export function logFileOf (state, format, now) {
+  const { write, extension, mimeType } = FORMATS[format]
+  const { callsign, homeGrid } = selectSettings(state)
+  const name = `${callsign ?? 'ham'}-log-${new Date(now).toISOString().slice(0, 10)}.${extension}`
+  return { name, mimeType, text: write(selectQsos(state).slice().reverse(), { callsign, homeGrid }) }
+}

@@ -1,0 +1,16 @@
+import { useTheme } from '../../styles'
+import { formatMHz } from '../../tools/format'
+import { Text } from '../display/Text'
+import { Inline } from '../layout/Boxes'
+
+// Frequency, band and mode, as in a row of contacts or spots.
+export function DialLabel ({ mhz, band, mode }) {
+  const { bandColor } = useTheme()
+  return (
+    <Inline>
+      <Text variant="mono">{formatMHz(mhz)}</Text>
+      <Text variant="mono" style={{ color: bandColor(band) }}>{band}</Text>
+      {Boolean(mode) && <Text variant="mono">{mode}</Text>}
+    </Inline>
+  )
+}
