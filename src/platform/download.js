@@ -1,5 +1,3 @@
-/* global XMLHttpRequest */
-
 // React Native's fetch gives no progress, so a long download uses XMLHttpRequest.
 // Gives { status, text }. It rejects when the connection fails or `signal` aborts it.
 export function downloadText (url, { headers, signal, onProgress }) {
