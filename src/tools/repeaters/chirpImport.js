@@ -37,11 +37,11 @@ function refuse (reason) {
 
 const columnName = cell => cell.toLowerCase().replace(/[^a-z0-9]/g, '')
 // Spreadsheets, and our own export, put an apostrophe before text that looks like a formula.
-const cleanCell = cell => cell.trim().replace(/^'(?=[=+\-@])/, '')
+const cleanCell = cell => cell[0] === "'" ? cell.replace(/^'(?=[=+\-@])/, '').trim() : cell.trim()
 // A spreadsheet may write 146.94 as 1.4694E+02.
 const plainNumber = cell => /^\d[.,]\d+E[+-]\d+$/i.test(cell) ? String(Number(cell.replace(',', '.'))) : cell.normalize('NFKC')
 // These cells never reach a thousand, so a comma is a decimal comma.
-const decimalIn = cell => numberReadings(plainNumber(cell).replace(/ ?M?Hz$/i, ''))[0]
+const decimalIn = cell => /^\d+(\.\d*)?$/.test(cell) ? Number(cell) : numberReadings(plainNumber(cell).replace(/ ?M?Hz$/i, ''))[0]
 
 function readFrequency (cell, what) {
   const { value, error } = parseFrequency(plainNumber(cell || refuse(`It has no ${what}`)))
@@ -118,10 +118,15 @@ function rowByName (header, cells) {
   if (cells.slice(header.length).some(Boolean)) refuse('It has more cells than the header')
   // A row cut short after its last filled cell is whole; one cut before Duplex or Tone would be misread as simplex.
   if (cells.length <= Math.max(columns.indexOf('duplex'), columns.indexOf('tone')) && cells.length < columns.length - 1) refuse('It is cut short')
-  return Object.fromEntries(columns.map((name, at) => [name, cells[at] ?? '']))
+  const row = {}
+  columns.forEach((name, at) => { row[name] = cells[at] ?? '' })
+  return row
 }
 
-const settingsKey = repeater => JSON.stringify([channelKey(repeater), channelOf(repeater).transmitMHz, channelOf(repeater).send])
+function settingsKey (repeater) {
+  const { transmitMHz, send } = channelOf(repeater)
+  return `${channelKey(repeater)} ${transmitMHz} ${send?.toneHz ?? send?.dcs}`
+}
 
 function findHeader (text) {
   for (const delimiter of [',', ';', '\t', '|']) {

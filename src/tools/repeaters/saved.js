@@ -5,11 +5,11 @@ export const isSameRepeater = (own, listed) => channelKey(own) === channelKey(li
 
 // A saved copy keeps its own settings. This adds what the list says now, so that the card can show a change.
 export function besideListed (own, listed) {
-  if (!listed) return own
+  if (!listed || !isSameRepeater(own, listed)) return own
   const [asSaved] = listingsOf({ ...own, listings: null, source: 'own' })
   const listings = listingsOf(listed)
   const isStillListed = listings.some(({ offsetMHz }) => offsetMHz === asSaved.offsetMHz) &&
     ['toneHz', 'dcs', 'colorCode'].every(field => listings.some(listing => listing[field] === asSaved[field]))
   const place = hasPosition(own) ? {} : { lat: listed.lat, lon: listed.lon, city: own.city || listed.city }
-  return { ...own, ...place, downloadedOn: listed.downloadedOn, listings: isStillListed && own.source !== 'own' ? listings : [asSaved, ...listings] }
+  return { ...own, ...place, downloadedOn: listed.downloadedOn ?? own.downloadedOn, listings: isStillListed && own.source !== 'own' ? listings : [asSaved, ...listings] }
 }

@@ -2,7 +2,7 @@ import { chunked, groupBy } from '../collections.js'
 import { distanceKm } from '../geo/greatCircle.js'
 import { filterTest, readQuery } from './filters.js'
 import { hasPosition } from './position.js'
-import { isSameRepeater } from './saved.js'
+import { besideListed, isSameRepeater } from './saved.js'
 
 const NEAREST_BEYOND = 5
 const AREAS_PER_STEP = 4
@@ -45,7 +45,7 @@ function collector ({ center, query, saved }) {
     nearestKm: () => nearestKm,
     all: () => listed.concat(saved.filter(own => !query || query.matches(own)).map(own => {
       const twin = twins.get(own)
-      const repeater = hasPosition(own) || !twin ? own : { ...own, lat: twin.lat, lon: twin.lon, city: own.city || twin.city }
+      const repeater = besideListed(own, twin)
       return { repeater, km: hasPosition(repeater) ? kmTo(repeater) : null, saved: true, listed: twin }
     }))
   }

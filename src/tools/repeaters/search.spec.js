@@ -7,7 +7,6 @@ import { NO_FILTERS } from './filters.js'
 import { readHearham } from './hearham.js'
 import { openList } from './list.js'
 import { packList } from './pack.js'
-import { besideListed } from './saved.js'
 import { searchRepeaters } from './search.js'
 
 const HERE = { lat: 41.7, lon: -72.7 }
@@ -59,7 +58,7 @@ describe('a town’s repeaters', () => {
     const saved = [imported, { ...imported, id: 'b', call: 'W1OWN', lat: 41.75, lon: -72.7 }, { ...imported, id: 'c', call: 'NOWHERE' }]
     const { results, unplaced } = await search({ saved })
     expect([calls(results).slice(0, 3), results.length, unplaced]).toEqual([['w1aaa', 'W1OWN', 'W1BBB'], 6, 1])
-    expect(disagreementsOf(besideListed(results[0].repeater, results[0].listed))[0].values.map(({ text }) => text)).toEqual(['77.0 Hz', '100.0 Hz'])
+    expect(disagreementsOf(results[0].repeater)[0].values.map(({ text }) => text)).toEqual(['77.0 Hz', '100.0 Hz'])
     expect(calls((await search({ saved, text: 'nowh' })).results)).toEqual(['NOWHERE'])
   })
 

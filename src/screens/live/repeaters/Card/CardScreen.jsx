@@ -1,9 +1,10 @@
+import { useMemo } from 'react'
 import { useDispatch } from 'react-redux'
 import { deleteRepeater, saveListedRepeater, useSavedRepeaters } from '../../../../store/savedRepeaters'
 import { gridAt } from '../../../../tools/geo/grid'
 import { hasPosition } from '../../../../tools/repeaters/position'
 import { besideListed, isSameRepeater } from '../../../../tools/repeaters/saved'
-import { Button, EmptyState, Inline, Notice, Screen, Section, Stack, Text, useAppBar, useFeedback, WhenReady } from '../../../../ui'
+import { Button, EmptyState, IconButton, Inline, Notice, Screen, Section, Stack, Text, useAppBar, useFeedback, WhenReady } from '../../../../ui'
 import { DistanceLabel } from '../../../../ui/radio/DistanceLabel'
 import { RepeaterTags } from '../components/RepeaterTags'
 import { RadioSettings } from './components/RadioSettings'
@@ -30,16 +31,20 @@ function Card ({ repeater, from, footer }) {
   )
 }
 
-// Params: `listed`, a repeater of the directory, or `savedId`, or both; `downloadedOn`; and `from`, the point searched from.
+// Params: `listed`, a repeater of the directory, or `savedId`, or both; and `from`, the point searched from.
 export default function CardScreen ({ navigation, route }) {
-  const { savedId, downloadedOn, from } = route.params
+  const { savedId, listed, from } = route.params
   const dispatch = useDispatch()
   const { confirm, toast, tryTo } = useFeedback()
   const { records, ...status } = useSavedRepeaters()
-  const listed = route.params.listed && { ...route.params.listed, ...(downloadedOn && { downloadedOn }) }
   const saved = records.find(({ id }) => id === savedId) ?? (listed && records.find(own => isSameRepeater(own, listed)))
   const repeater = saved ? besideListed(saved, listed) : listed
-  useAppBar({ title: repeater?.call })
+  useAppBar({
+    title: repeater?.call,
+    actions: useMemo(() => (saved || listed) && (
+      <IconButton color="onAppBar" icon="pencil-outline" label="Edit" onPress={() => navigation.navigate('RepeaterEditor', saved ? { id: saved.id } : { draft: listed })} />
+    ), [navigation, saved, listed])
+  })
 
   async function save () {
     if (await tryTo(() => dispatch(saveListedRepeater(listed)))) toast('Saved to Emergency')
@@ -50,14 +55,9 @@ export default function CardScreen ({ navigation, route }) {
     if (await tryTo(() => dispatch(deleteRepeater(saved.id))) && !listed) navigation.goBack()
   }
 
-  const footer = (
-    <Inline>
-      <Button kind="outlined" icon="pencil-outline" label="Edit" onPress={() => navigation.navigate('RepeaterEditor', saved ? { id: saved.id } : { draft: listed })} />
-      {saved
-        ? <Button grow kind="tonal" icon="star-off-outline" label="Remove from saved" onPress={remove} />
-        : <Button grow icon="star-outline" label="Save to Emergency" disabled={!status.ready} onPress={save} />}
-    </Inline>
-  )
+  const footer = saved
+    ? <Button kind="tonal" icon="star-off-outline" label="Remove from saved" onPress={remove} />
+    : <Button icon="star-outline" label="Save to Emergency" disabled={!status.ready} onPress={save} />
   if (repeater) return <Card repeater={repeater} from={from} footer={footer} />
   return <WhenReady status={status}><EmptyState icon="star-off-outline" title="No longer saved" action={{ label: 'Go back', onPress: navigation.goBack }} /></WhenReady>
 }

@@ -39,22 +39,23 @@ export default function DirectoryScreen ({ navigation }) {
   const shown = picked.length ? picked : results
 
   const fetchedAt = answer?.download?.fetchedAt
-  const open = useCallback(({ repeater, saved, listed }) => navigation.navigate('Repeater', {
-    savedId: saved ? repeater.id : null,
-    listed: saved ? listed : repeater,
-    downloadedOn: fetchedAt && localDay(fetchedAt),
-    from: center
-  }), [navigation, center, fetchedAt])
+  const open = useCallback(entry => {
+    const listed = entry.saved ? entry.listed : entry.repeater
+    navigation.navigate('Repeater', {
+      savedId: entry.saved ? entry.repeater.id : null,
+      listed: listed && fetchedAt ? { ...listed, downloadedOn: localDay(fetchedAt) } : listed,
+      from: center
+    })
+  }, [navigation, center, fetchedAt])
   const renderRow = useCallback(({ item }) => <RepeaterRow entry={item} from={center} onPress={open} />, [center, open])
 
   useAppBar({
     actions: useMemo(() => (
       <>
         <IconButton color="onAppBar" icon={showsMap ? 'format-list-bulleted' : 'map-outline'} label={showsMap ? 'Hide map' : 'Show map'} disabled={!center} onPress={() => setShowsMap(!showsMap)} />
-        <IconButton color="onAppBar" icon="export-variant" label="Export for CHIRP" disabled={!shown?.length} onPress={() => navigation.navigate('RepeaterExport', { entries: shown })} />
         <IconButton color="onAppBar" icon="star-outline" label="Saved repeaters" onPress={() => navigation.navigate('SavedRepeaters')} />
       </>
-    ), [navigation, showsMap, shown, center])
+    ), [navigation, showsMap, center])
   })
 
   const header = (
@@ -62,10 +63,10 @@ export default function DirectoryScreen ({ navigation }) {
       <SearchControls onSearch={setText} />
       {answer && !hasMap && <ListStatus answer={answer} />}
       {hasMap && <RepeaterMap key={`${center.lat} ${center.lon} ${radiusKm}`} center={center} radiusKm={radiusKm} results={results} picked={picked} onPick={entries => setPickedIds(entries && new Set(entries.map(keyOf)))} />}
-      {found && <ResultSummary found={found} pickedCount={picked.length} onUnpick={() => setPickedIds(null)} />}
-      {answer && hasMap && <ListStatus answer={answer} />}
+      {found && <ResultSummary found={found} pickedCount={picked.length} onUnpick={() => setPickedIds(null)} onExport={() => navigation.navigate('RepeaterExport', { entries: shown })} />}
     </Stack>
   )
   const empty = !answer ? <Loading /> : found ? <NothingFound found={found} text={text.trim()} center={center} onOpen={open} /> : <NoPlace />
-  return <ListScreen header={header} empty={empty} data={shown ?? []} keyExtractor={keyOf} renderItem={renderRow} />
+  const footer = hasMap ? <Stack padded><ListStatus answer={answer} /></Stack> : null
+  return <ListScreen header={header} footer={footer} empty={empty} data={shown ?? []} keyExtractor={keyOf} renderItem={renderRow} />
 }

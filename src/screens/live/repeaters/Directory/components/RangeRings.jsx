@@ -9,7 +9,7 @@ import { clustersAround } from '../../../../../tools/repeaters/clusters'
 import { IconButton, Text, Touchable } from '../../../../../ui'
 import { useStation } from '../../../../../ui/radio/useStation'
 
-const LARGEST = 380
+const LARGEST = 340
 const EDGE = 26
 const RINGS = [0.5, 1]
 const ZOOMS = [1, 2.5, 5, 10]
