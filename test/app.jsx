@@ -42,7 +42,8 @@ export async function startApp ({ settings = {}, before, route, params } = {}) {
 // The last match, which is the dialog's where one is open.
 export async function press (name, role = 'button') {
   const control = (await screen.findAllByRole(role, { name })).pop()
-  await act(async () => fireEvent.press(control))
+  // The handler's promise is not awaited: it may be waiting for a dialog.
+  await act(async () => { fireEvent.press(control) })
 }
 
 export const choose = name => press(name, 'radio')
