@@ -23,7 +23,7 @@ export function Navigation ({ navigationRef }) {
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <Stack.Navigator initialRouteName={welcomed ? 'Home' : 'Welcome'} screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} options={{ headerShown: false }} />
-        {ROUTES.map(({ name, title, load }) => <Stack.Screen key={name} name={name} getComponent={() => load().default} options={{ title }} />)}
+        {ROUTES.map(({ name, title, load, options }) => <Stack.Screen key={name} name={name} getComponent={() => load().default} options={{ title, ...options }} />)}
       </Stack.Navigator>
     </NavigationContainer>
   )

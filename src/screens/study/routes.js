@@ -1,2 +1,17 @@
+// A swipe on these screens belongs to the card or the figure, not to going back.
+const OWN_GESTURES = { gestureEnabled: false }
+
 export const STUDY_ROUTES = [
+  { name: 'Round', title: 'Study', load: () => require('./Round/RoundScreen') },
+  { name: 'Flashcards', title: 'Flashcards', options: OWN_GESTURES, load: () => require('./Flashcards/FlashcardsScreen') },
+  { name: 'Browser', title: 'Question browser', load: () => require('./Browser/BrowserScreen') },
+  { name: 'Group', title: 'Group', load: () => require('./Group/GroupScreen') },
+  { name: 'Question', title: 'Question', load: () => require('./Question/QuestionScreen') },
+  { name: 'Figure', title: 'Figure', options: OWN_GESTURES, load: () => require('./Figure/FigureScreen') },
+  { name: 'Exams', title: 'Practice exam', load: () => require('./Exams/ExamsScreen') },
+  { name: 'Exam', title: 'Exam', load: () => require('./Exam/ExamScreen') },
+  { name: 'Missed', title: 'Missed review', load: () => require('./Missed/MissedScreen') },
+  { name: 'Progress', title: 'Progress', load: () => require('./Progress/ProgressScreen') },
+  { name: 'ExamDate', title: 'Exam date', load: () => require('./ExamDate/ExamDateScreen') },
+  { name: 'ExamDay', title: 'Exam day', load: () => require('./ExamDay/ExamDayScreen') }
 ]

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { useEffect, useImperativeHandle, useRef } from 'react'
 import { View } from 'react-native'
 import { useStyles } from '../../styles'
 import { AddButton, ROOM_FOR_ADD_BUTTON } from '../controls/AddButton'
@@ -9,14 +10,20 @@ const idOf = item => item.id
 const FOLLOW_DATA = { disabled: true }
 
 // A FlashList with `top` fixed above it and `header` scrolling with it. `add` is { label, onPress }.
-export function ListScreen ({ top, header, empty, footer, add, listRef, ...props }) {
+// It goes back to its start when `resetKey` changes, as a new search should.
+export function ListScreen ({ top, header, empty, footer, add, resetKey, listRef, ...props }) {
   const styles = useStyles(stylesFor)
   const insets = useContentInsets()
+  const list = useRef(null)
+  useImperativeHandle(listRef, () => list.current)
+  useEffect(() => {
+    if (resetKey !== undefined) list.current.scrollToOffset({ offset: 0, animated: false })
+  }, [resetKey])
   return (
     <View style={styles.screen}>
       {top && <View style={{ ...insets, paddingBottom: 0 }}>{top}</View>}
       <FlashList
-        ref={listRef}
+        ref={list}
         tabIndex={0}
         keyExtractor={idOf}
         keyboardShouldPersistTaps="handled"

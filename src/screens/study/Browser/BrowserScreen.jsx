@@ -1,0 +1,52 @@
+import { useEffect, useMemo, useState } from 'react'
+import { useSelector } from 'react-redux'
+import { searchIndexOf, selectBookmarks } from '../../../store/study'
+import { formatCount } from '../../../tools/format'
+import { searchTerms } from '../../../tools/search'
+import { searchQuestions } from '../../../tools/study/questionSearch'
+import { Chip, EmptyState, Inline, ListScreen, SearchField, Stack, Text } from '../../../ui'
+import { studyScreen, useProgress, useStudy } from '../components/StudyScope'
+import { FoundQuestion } from './components/FoundQuestion'
+import { OutlineItem } from './components/OutlineItem'
+
+// After the screen has slid in, and before anyone can have typed.
+const INDEX_DELAY_MS = 400
+
+const kindOf = item => item.groups ? 'subelement' : item.questions ? 'group' : 'question'
+
+export default studyScreen(function BrowserScreen () {
+  const { edition, pool } = useStudy()
+  const progress = useProgress()
+  const bookmarks = useSelector(state => selectBookmarks(state, edition))
+  const [query, setQuery] = useState('')
+  const [onlyBookmarked, setOnlyBookmarked] = useState(false)
+  const terms = useMemo(() => searchTerms(query), [query])
+  const isOutline = terms.length === 0 && !onlyBookmarked
+
+  useEffect(() => {
+    const timer = setTimeout(() => searchIndexOf(edition), INDEX_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [edition])
+
+  const items = useMemo(() => {
+    if (isOutline) return pool.subelements.flatMap(subelement => [subelement, ...subelement.groups])
+    const found = terms.length > 0 ? searchQuestions(searchIndexOf(edition), terms) : pool.questions
+    return onlyBookmarked ? found.filter(({ id }) => bookmarks.has(id)) : found
+  }, [isOutline, pool, edition, terms, onlyBookmarked, bookmarks])
+
+  const top = (
+    <Stack padded gap={0} style={{ paddingBottom: 0 }}>
+      <SearchField label="Search by ID or word" onSearch={setQuery} />
+      <Inline spread>
+        <Chip label="Bookmarked" icon="bookmark-outline" selected={onlyBookmarked} onPress={() => setOnlyBookmarked(!onlyBookmarked)} />
+        <Text variant="bodyMedium" muted>{formatCount(isOutline ? pool.questions.length : items.length, 'question')}</Text>
+      </Inline>
+    </Stack>
+  )
+  const empty = terms.length > 0
+    ? <EmptyState icon="text-search" title="No question matches" message="Try fewer words, or an ID like T1A01." />
+    : <EmptyState icon="bookmark-outline" title="No bookmarks yet" message="Tap the bookmark on any question to keep it here." />
+  const renderItem = ({ item }) => isOutline ? <OutlineItem item={item} /> : <FoundQuestion question={item} terms={terms} progress={progress} />
+
+  return <ListScreen top={top} data={items} resetKey={`${query}/${onlyBookmarked}`} getItemType={kindOf} renderItem={renderItem} empty={empty} />
+})

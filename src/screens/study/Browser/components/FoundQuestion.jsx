@@ -1,0 +1,14 @@
+import { explanationOf } from '../../../../store/study'
+import { standingOf } from '../../../../tools/study/progress'
+import { hiddenHit } from '../../../../tools/study/questionSearch'
+import { MarkedText, Text } from '../../../../ui'
+import { QuestionRow, tagForStanding } from '../../components/QuestionRow'
+
+export function FoundQuestion ({ question, terms, progress }) {
+  const hit = hiddenHit(question, explanationOf(question)?.text, terms)
+  return (
+    <QuestionRow question={question} terms={terms} tag={tagForStanding(standingOf(progress, question))}>
+      {hit && <Text variant="bodyMedium" muted>{hit.label}: <MarkedText text={hit.text} terms={terms} variant="bodyMedium" muted /></Text>}
+    </QuestionRow>
+  )
+}

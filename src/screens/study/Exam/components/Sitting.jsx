@@ -1,0 +1,62 @@
+import { useMemo, useState } from 'react'
+import { useDispatch } from 'react-redux'
+import { answerExamQuestion, finishExam, toggleExamFlag } from '../../../../store/study'
+import { formatCount } from '../../../../tools/format'
+import { examItems } from '../../../../tools/study/exam'
+import { Button, Chip, IconButton, Inline, Meter, Screen, useAppBar, useFeedback } from '../../../../ui'
+import { Choices } from '../../components/Choices'
+import { QuestionStem } from '../../components/QuestionStem'
+import { useStudy } from '../../components/StudyScope'
+import { Countdown } from './Countdown'
+import { QuestionGrid } from './QuestionGrid'
+
+export function Sitting ({ exam }) {
+  const dispatch = useDispatch()
+  const { confirm, tryTo } = useFeedback()
+  const { edition, pool } = useStudy()
+  const items = examItems(exam, pool.questionsById)
+  const [place, setPlace] = useState(() => Math.max(0, items.findIndex(item => item.answer === null)))
+  const [showsGrid, setShowsGrid] = useState(false)
+  const blanks = items.filter(item => item.answer === null).length
+
+  const gridButton = useMemo(() => <IconButton icon="view-grid-outline" label="All questions" color="onAppBar" onPress={() => setShowsGrid(shown => !shown)} />, [])
+  useAppBar({ title: showsGrid ? 'All questions' : `Question ${place + 1} of ${items.length}`, actions: gridButton })
+
+  function show (next) {
+    setPlace(next)
+    setShowsGrid(false)
+  }
+
+  async function submit () {
+    const warning = { title: `Submit with ${formatCount(blanks, 'question')} blank?`, message: 'A blank counts as wrong, and a guess costs nothing.', cancelLabel: 'Keep going', confirmLabel: 'Submit anyway' }
+    if (blanks === 0 || await confirm(warning)) await tryTo(() => dispatch(finishExam(edition, exam.id)))
+  }
+
+  if (showsGrid) {
+    return (
+      <Screen key="grid" footer={<Button label="Submit exam" onPress={submit} />}>
+        <Countdown exam={exam} />
+        <QuestionGrid items={items} onOpen={show} />
+      </Screen>
+    )
+  }
+
+  const { slot, question, order, answer, isFlagged } = items[place]
+  const footer = (
+    <Inline>
+      <Button kind="outlined" label="Previous" disabled={place === 0} onPress={() => show(place - 1)} />
+      {place < items.length - 1 ? <Button grow label="Next" onPress={() => show(place + 1)} /> : <Button grow label="Check and submit" onPress={() => setShowsGrid(true)} />}
+    </Inline>
+  )
+  return (
+    <Screen key={slot} footer={footer}>
+      <Meter thickness={6} parts={[{ fraction: 1 - blanks / items.length }]} />
+      <Inline spread style={{ marginVertical: -8 }}>
+        <Countdown exam={exam} />
+        <Chip label="Flag for later" icon="flag-outline" selected={isFlagged} onPress={() => tryTo(() => dispatch(toggleExamFlag(edition, exam.id, slot)))} />
+      </Inline>
+      <QuestionStem question={question} />
+      <Choices question={question} order={order} picked={answer} onPick={choice => tryTo(() => dispatch(answerExamQuestion(edition, exam.id, slot, choice)))} />
+    </Screen>
+  )
+}

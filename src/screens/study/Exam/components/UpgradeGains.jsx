@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native'
+import { useSelector } from 'react-redux'
+import { selectLicenseClass } from '../../../../store/settings'
+import { upgradeGains } from '../../../../tools/bands/upgrade'
+import { CLASS_NAMES } from '../../../../tools/classes'
+import { Button, Panel, Section, Text } from '../../../../ui'
+
+export function UpgradeGains ({ toClass }) {
+  const navigation = useNavigation()
+  const gains = upgradeGains(useSelector(selectLicenseClass), toClass)
+  if (gains.length === 0) return null
+  return (
+    <Panel gap={1}>
+      <Section title={`What ${CLASS_NAMES[toClass]} would add`}>
+        {gains.map(gain => <Text key={gain} variant="bodyMedium">+ {gain}</Text>)}
+      </Section>
+      <Button kind="outlined" icon="chart-timeline" label="See it on the band plan" onPress={() => navigation.navigate('BandPlan', { previewClass: toClass })} />
+    </Panel>
+  )
+}

@@ -1,0 +1,76 @@
+import { useMemo, useState } from 'react'
+import { useDispatch, useStore } from 'react-redux'
+import { recordAnswer, selectBookmarks, selectProgress, undoAnswer } from '../../../../store/study'
+import { dealCards } from '../../../../tools/study/deck'
+import { choiceOrder } from '../../../../tools/study/exam'
+import { Button, EmptyState, IconButton, Inline, Screen, Text, useAppBar } from '../../../../ui'
+import { Choices } from '../../components/Choices'
+import { Explanation } from '../../components/Explanation'
+import { QuestionCaption } from '../../components/QuestionCaption'
+import { QuestionStem } from '../../components/QuestionStem'
+import { useStudy } from '../../components/StudyScope'
+import { useOneAtATime } from '../../components/useOneAtATime'
+import { SwipeCard } from './SwipeCard'
+
+const WHEN_EMPTY = {
+  missed: { icon: 'check-all', title: 'Nothing missed', message: 'Questions that you get wrong collect here. Pick another set above.' },
+  bookmarked: { icon: 'bookmark-outline', title: 'No bookmarks yet', message: 'Tap the bookmark on any question to keep it here.' }
+}
+
+export function Deck ({ filter, onRestart }) {
+  const dispatch = useDispatch()
+  const store = useStore()
+  const save = useOneAtATime()
+  const { edition, pool } = useStudy()
+  const [cards] = useState(() => {
+    const state = store.getState()
+    return dealCards(pool.questions, { filter, progress: selectProgress(state, edition), bookmarks: selectBookmarks(state, edition), random: Math.random })
+  })
+  const [{ attempts, isRevealed }, setPlace] = useState({ attempts: [], isRevealed: false })
+  const question = cards[attempts.length]
+  const order = useMemo(() => question && choiceOrder(question, Math.random), [question])
+
+  const reveal = () => setPlace({ attempts, isRevealed: true })
+  const mark = correct => save(async () => {
+    const attempt = await dispatch(recordAnswer(edition, { questionId: question.id, correct, source: 'flash' }))
+    setPlace({ attempts: [...attempts, attempt], isRevealed: false })
+  })
+
+  const undoButton = useMemo(() => {
+    const undo = () => save(async () => {
+      await dispatch(undoAnswer(edition, attempts[attempts.length - 1].id))
+      setPlace({ attempts: attempts.slice(0, -1), isRevealed: true })
+    })
+    return <IconButton icon="undo" label="Undo" color="onAppBar" disabled={attempts.length === 0} onPress={undo} />
+  }, [save, dispatch, edition, attempts])
+  useAppBar({ actions: undoButton })
+
+  if (cards.length === 0) return <Screen><EmptyState {...WHEN_EMPTY[filter]} /></Screen>
+  if (!question) {
+    const message = `You knew ${attempts.filter(attempt => attempt.correct).length} of ${cards.length}.`
+    return <Screen><EmptyState icon="cards-outline" title="End of the deck" message={message} action={{ label: 'Shuffle and go again', onPress: onRestart }} /></Screen>
+  }
+
+  const footer = isRevealed
+    ? (
+        <Inline>
+          <Button grow kind="danger" icon="close" label="Didn’t know" onPress={() => mark(false)} />
+          <Button grow icon="check" label="Knew it" onPress={() => mark(true)} />
+        </Inline>
+      )
+    : <Button label="Show answer" onPress={reveal} />
+
+  return (
+    <Screen key={question.id} footer={footer}>
+      <QuestionCaption question={question} position={`${attempts.length + 1} of ${cards.length}`} />
+      <SwipeCard isRevealed={isRevealed} onReveal={reveal} onMark={mark}>
+        <QuestionStem question={question} />
+        <Choices question={question} order={order} isRevealed={isRevealed} />
+        {isRevealed && <Explanation question={question} />}
+        <Text variant="bodySmall" muted style={{ textAlign: 'center' }}>
+          {isRevealed ? 'Swipe right if you knew it, left if you did not' : 'Think of your answer, then tap the card'}
+        </Text>
+      </SwipeCard>
+    </Screen>
+  )
+}

@@ -1,0 +1,26 @@
+import { formatCount } from '../../../tools/format'
+import { missedAmong, standingOf, STREAK_TO_CLEAR } from '../../../tools/study/progress'
+import { Button, EmptyState, Inline, ListScreen, Stack, Text } from '../../../ui'
+import { QuestionRow } from '../components/QuestionRow'
+import { studyScreen, useProgress, useStudy } from '../components/StudyScope'
+
+const ONE_TO_GO = { label: 'One more to clear', tone: 'caution', icon: 'check' }
+
+export default studyScreen(function MissedScreen ({ navigation }) {
+  const progress = useProgress()
+  const missed = missedAmong(progress, useStudy().pool.questions)
+
+  const header = missed.length > 0 && (
+    <Stack padded gap={1.5} style={{ paddingTop: 16 }}>
+      <Text role="heading" variant="headlineSmall">{formatCount(missed.length, 'missed question')}</Text>
+      <Text variant="bodyMedium" muted>A question leaves this list once you get it right {STREAK_TO_CLEAR} times in a row.</Text>
+      <Inline>
+        <Button grow icon="play" label="Review" onPress={() => navigation.navigate('Round', { missed: true })} />
+        <Button grow kind="outlined" label="As flashcards" onPress={() => navigation.navigate('Flashcards', { filter: 'missed' })} />
+      </Inline>
+    </Stack>
+  )
+  const empty = <EmptyState icon="check-all" title="Nothing missed" message="Questions that you get wrong collect here." action={{ label: 'Study', onPress: () => navigation.replace('Round') }} />
+  const renderItem = ({ item }) => <QuestionRow question={item} tag={standingOf(progress, item).streak > 0 ? ONE_TO_GO : null} />
+  return <ListScreen data={missed} header={header || null} empty={empty} renderItem={renderItem} />
+})

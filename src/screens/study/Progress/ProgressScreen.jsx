@@ -1,0 +1,46 @@
+import { useDispatch } from 'react-redux'
+import { resetProgress } from '../../../store/study'
+import { CLASS_NAMES } from '../../../tools/classes'
+import { formatNumber, formatPercent } from '../../../tools/format'
+import { summarize } from '../../../tools/study/progress'
+import { Button, Fact, Inline, Screen, Section, Stack, Tag, useAppBar, useFeedback } from '../../../ui'
+import { studyScreen, useProgress, useStudy } from '../components/StudyScope'
+import { SubelementProgress } from './components/SubelementProgress'
+import { Trends } from './components/Trends'
+
+export default studyScreen(function ProgressScreen () {
+  const dispatch = useDispatch()
+  const { confirm, tryTo } = useFeedback()
+  const { edition, pool } = useStudy()
+  const progress = useProgress()
+  const { attempts, accuracy, unseen } = summarize(progress, pool.questions)
+  const poolName = CLASS_NAMES[edition.pool]
+  useAppBar({ title: `${poolName} progress` })
+
+  async function reset () {
+    const message = `This erases your ${poolName} answers, missed questions and practice exams. Bookmarks and the other pools stay.`
+    if (await confirm({ title: `Reset ${poolName} progress?`, message, confirmLabel: 'Reset' })) await tryTo(() => dispatch(resetProgress(edition)))
+  }
+
+  return (
+    <Screen flush>
+      <Stack padded gap={2} style={{ paddingTop: 16 }}>
+        <Inline gap={2}>
+          <Fact label="Attempts" value={formatNumber(attempts)} />
+          <Fact label="Correct" value={accuracy === null ? '–' : formatPercent(accuracy)} />
+          <Fact label="Unseen" value={formatNumber(unseen)} />
+        </Inline>
+        <Trends progress={progress} />
+      </Stack>
+      <Section flush title="By subelement">
+        <Stack padded>
+          <Inline><Tag tone="good" icon="check" label="Right" /><Tag tone="bad" icon="close" label="Missed" /><Tag tone="closed" icon="minus" label="Unseen" /></Inline>
+        </Stack>
+        {pool.subelements.map(subelement => <SubelementProgress key={subelement.id} subelement={subelement} progress={progress} />)}
+      </Section>
+      <Stack padded style={{ paddingTop: 24 }}>
+        <Button kind="danger" label={`Reset ${poolName} progress`} onPress={reset} />
+      </Stack>
+    </Screen>
+  )
+})

@@ -1,0 +1,31 @@
+import { formatCount } from '../../../tools/format'
+import { standingOf } from '../../../tools/study/progress'
+import { Button, Inline, Screen } from '../../../ui'
+import { Choices } from '../components/Choices'
+import { Explanation } from '../components/Explanation'
+import { QuestionCaption } from '../components/QuestionCaption'
+import { QuestionStem } from '../components/QuestionStem'
+import { studyScreen, useProgress, useStudy } from '../components/StudyScope'
+
+export default studyScreen(function QuestionScreen ({ route, navigation }) {
+  const { id, order, picked } = route.params
+  const { questions, questionsById } = useStudy().pool
+  const question = questionsById.get(id)
+  const { attempts, correct } = standingOf(useProgress(), question)
+
+  function stepButton (step, label, icon) {
+    const other = questions[questions.indexOf(question) + step]
+    return <Button grow kind="outlined" icon={icon} label={other?.id ?? label} aria-label={label} disabled={!other} onPress={() => navigation.setParams({ id: other.id })} />
+  }
+
+  // One opened from a round or an exam belongs to that list, not to the pool's order.
+  const footer = !order && <Inline>{stepButton(-1, 'Previous', 'chevron-left')}{stepButton(1, 'Next', 'chevron-right')}</Inline>
+  return (
+    <Screen key={id} footer={footer}>
+      <QuestionCaption question={question} position={attempts ? `${correct} of ${formatCount(attempts, 'try', 'tries')} right` : 'Not tried yet'} />
+      <QuestionStem question={question} />
+      <Choices isRevealed question={question} order={order} picked={picked} />
+      <Explanation question={question} />
+    </Screen>
+  )
+})

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native'
+import { useState } from 'react'
+import { useDispatch } from 'react-redux'
+import { readOutlook } from '../../../../store/study'
+import { formatCount } from '../../../../tools/format'
+import { missedAmong } from '../../../../tools/study/progress'
+import { Button, Inline, Panel, Screen, Section, Stack, Text } from '../../../../ui'
+import { PassChance } from '../../components/PassChance'
+import { QuestionRow, TAGS } from '../../components/QuestionRow'
+import { useProgress, useStudy } from '../../components/StudyScope'
+
+export function RoundSummary ({ round: { turns, restart }, missed }) {
+  const dispatch = useDispatch()
+  const navigation = useNavigation()
+  const { edition, pool } = useStudy()
+  const [outlook] = useState(() => dispatch(readOutlook(edition, Date.now())))
+  const stillMissed = missedAmong(useProgress(), pool.questions).length
+  const wrong = turns.filter(turn => !turn.correct)
+  const target = outlook.answersLeft > 0 ? `${formatCount(outlook.answersLeft, 'answer')} to go today, about ${outlook.minutesLeft} min.` : 'You have reached today’s target.'
+
+  const footer = (
+    <Inline>
+      <Button kind="outlined" label="Done" onPress={navigation.goBack} />
+      {(!missed || stillMissed > 0) && <Button grow label="Another round" onPress={restart} />}
+    </Inline>
+  )
+  return (
+    <Screen flush footer={footer}>
+      <Stack padded gap={1.5} style={{ paddingTop: 20 }}>
+        <Text role="heading" variant="headlineMedium">{turns.length - wrong.length} of {turns.length} right</Text>
+        <Text muted>{missed ? `${formatCount(stillMissed, 'question')} still in your missed set.` : target}</Text>
+        <Panel><PassChance outlook={outlook} /></Panel>
+      </Stack>
+      {wrong.length > 0 && (
+        <Section flush title="Worth another look">
+          {wrong.map(({ question, order, picked }) => (
+            <QuestionRow key={question.id} question={question} tag={picked === null ? TAGS.blank : TAGS.wrong} answered={{ order, picked }}>
+              <Text variant="bodyMedium" color="allowed">Answer: {question.choices[question.correctIndex]}</Text>
+            </QuestionRow>
+          ))}
+        </Section>
+      )}
+    </Screen>
+  )
+}

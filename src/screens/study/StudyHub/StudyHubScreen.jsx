@@ -1,0 +1,43 @@
+import { useDispatch, useSelector } from 'react-redux'
+import { saveSettings } from '../../../store/settings'
+import { selectEdition, selectExamDay } from '../../../store/study'
+import { CLASS_NAMES, POOLS } from '../../../tools/classes'
+import { formatDay, localDay } from '../../../tools/format'
+import { editionWarning, editionYears } from '../../../tools/study/editions'
+import { ChoiceChips, Notice, Screen, Stack, Text, useFeedback, useNow } from '../../../ui'
+import { StudyScope } from '../components/StudyScope'
+import { Coaching } from './components/Coaching'
+import { StudyMenu } from './components/StudyMenu'
+
+const POOL_OPTIONS = POOLS.map(value => ({ value, label: CLASS_NAMES[value] }))
+const REFRESH_MS = 60000
+
+export default function StudyHubScreen () {
+  const dispatch = useDispatch()
+  const { tryTo } = useFeedback()
+  const now = useNow(REFRESH_MS)
+  const today = localDay(now)
+  const edition = useSelector(state => selectEdition(state, today))
+  const examDay = useSelector(state => selectExamDay(state, edition.pool))
+  const warning = editionWarning(edition, { today, examDay })
+
+  return (
+    <Screen flush>
+      <Stack padded>
+        <ChoiceChips hideLabel label="Pool" options={POOL_OPTIONS} value={edition.pool} onChange={activePool => tryTo(() => dispatch(saveSettings({ activePool })))} />
+        {warning && <Notice tone="caution">{warning}</Notice>}
+      </Stack>
+      <StudyScope edition={edition}>
+        <Coaching now={now} examDay={examDay} />
+        <StudyMenu now={now} />
+      </StudyScope>
+      {edition.official && (
+        <Stack padded>
+          <Text variant="bodySmall" muted>
+            {`NCVEC ${CLASS_NAMES[edition.pool]} pool ${editionYears(edition)}, in force ${formatDay(edition.validFrom)} to ${formatDay(edition.validTo)}, with errata to ${formatDay(edition.errata)}.`}
+          </Text>
+        </Stack>
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,25 @@
+import { useSelector } from 'react-redux'
+import { selectOpenExam } from '../../../../store/study'
+import { formatCount } from '../../../../tools/format'
+import { missedAmong } from '../../../../tools/study/progress'
+import { RouteMenu, Section } from '../../../../ui'
+import { useProgress, useStudy } from '../../components/StudyScope'
+import { useExpiry } from '../../components/useExpiry'
+
+export function StudyMenu ({ now }) {
+  const { edition, pool } = useStudy()
+  const missed = missedAmong(useProgress(), pool.questions).length
+  const openExam = useSelector(state => selectOpenExam(state, edition))
+  useExpiry(openExam, now)
+
+  const entry = (name, title, icon, description) => ({ name, title, menu: { icon, description } })
+  const routes = [
+    entry('Exams', 'Practice exam', 'timer-outline', openExam ? 'One is under way: resume it' : `${pool.examLength} questions, ${pool.passMark} to pass`),
+    entry('Flashcards', 'Flashcards', 'cards-outline', 'Reveal the answer and mark yourself'),
+    entry('Missed', 'Missed review', 'backup-restore', missed ? `${formatCount(missed, 'question')} to put right` : 'Nothing missed'),
+    entry('Browser', 'Question browser', 'text-search', `Search all ${pool.questions.length}, by topic or word`),
+    entry('Progress', 'Progress', 'chart-line', 'Scores and weak topics'),
+    entry('ExamDay', 'Exam day', 'clipboard-check-outline', 'FRN, sessions, what to bring, fees')
+  ]
+  return <Section flush title="Practice and review"><RouteMenu routes={routes} /></Section>
+}

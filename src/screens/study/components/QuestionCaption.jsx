@@ -1,0 +1,19 @@
+import { View } from 'react-native'
+import { useStyles } from '../../../styles'
+import { Text } from '../../../ui'
+import { BookmarkButton } from './BookmarkButton'
+
+export function QuestionCaption ({ question, position }) {
+  const styles = useStyles(stylesFor)
+  return (
+    <View style={styles.caption}>
+      <Text variant="monoSmall" muted style={styles.words}>{position ? `${position} · ${question.id}` : question.id}</Text>
+      <BookmarkButton question={question} />
+    </View>
+  )
+}
+
+const stylesFor = () => ({
+  caption: { flexDirection: 'row', alignItems: 'center', marginVertical: -14, marginRight: -12 },
+  words: { flex: 1 }
+})

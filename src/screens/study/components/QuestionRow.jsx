@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native'
+import { Inline, MarkedText, Row, Tag } from '../../../ui'
+
+export const TAGS = {
+  right: { label: 'Right', tone: 'good', icon: 'check' },
+  wrong: { label: 'Wrong', tone: 'bad', icon: 'close' },
+  missed: { label: 'Missed', tone: 'bad', icon: 'close' },
+  blank: { label: 'Not answered', tone: 'caution', icon: 'minus' }
+}
+
+export function tagForStanding ({ attempts, isMissed }) {
+  if (isMissed) return TAGS.missed
+  return attempts > 0 ? TAGS.right : null
+}
+
+// `answered` is { order, picked }, to open the question as the user saw it.
+export function QuestionRow ({ question, terms, tag, answered, children }) {
+  const navigation = useNavigation()
+  return (
+    <Row onPress={() => navigation.push('Question', { id: question.id, ...answered })}>
+      <Inline spread>
+        <MarkedText text={question.id} terms={terms} variant="monoSmall" color="primary" />
+        {tag && <Tag {...tag} />}
+      </Inline>
+      <MarkedText text={question.text} terms={terms} />
+      {children}
+    </Row>
+  )
+}

@@ -1,0 +1,36 @@
+import { useIsFocused } from '@react-navigation/native'
+import { createContext, useContext, useMemo, useState } from 'react'
+import { useSelector } from 'react-redux'
+import { useOpenTables } from '../../../store/records'
+import { attemptsTable, bookmarksTable, examsTable, poolOf, selectEdition, selectProgress } from '../../../store/study'
+import { localDay } from '../../../tools/format'
+import { Notice, WhenReady } from '../../../ui'
+
+const StudyContext = createContext(null)
+
+// { edition, pool }
+export const useStudy = () => useContext(StudyContext)
+
+// A screen under another keeps what it last showed, so that it costs an answer nothing.
+export function useProgress () {
+  const { edition } = useStudy()
+  const isFocused = useIsFocused()
+  return useSelector(state => selectProgress(state, edition), (before, after) => !isFocused || before === after)
+}
+
+export function StudyScope ({ edition, children }) {
+  const status = useOpenTables(attemptsTable(edition), examsTable(edition), bookmarksTable(edition))
+  const study = useMemo(() => ({ edition, pool: poolOf(edition) }), [edition])
+  return (
+    <StudyContext.Provider key={edition.id} value={study}>
+      {!edition.official && <Notice tone="caution">Sample questions, not the official pool</Notice>}
+      <WhenReady status={status}>{children}</WhenReady>
+    </StudyContext.Provider>
+  )
+}
+
+// A pushed screen stays on the edition it opened with, even if the class or the day changes under it.
+export const studyScreen = Content => function StudyScreen (props) {
+  const [edition] = useState(useSelector(state => selectEdition(state, localDay(Date.now()))))
+  return <StudyScope edition={edition}><Content {...props} /></StudyScope>
+}

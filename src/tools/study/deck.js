@@ -1,0 +1,13 @@
+import { shuffled } from '../random.js'
+import { standingOf } from './progress.js'
+
+// `filter` is 'all', 'missed', 'bookmarked' or a subelement. Cards seen least come first.
+export function dealCards (questions, { filter, progress, bookmarks, random }) {
+  const keepers = {
+    all: () => true,
+    missed: question => standingOf(progress, question).isMissed,
+    bookmarked: question => bookmarks.has(question.id)
+  }
+  const kept = questions.filter(keepers[filter] ?? (question => question.subelement === filter))
+  return shuffled(kept, random).sort((a, b) => standingOf(progress, a).attempts - standingOf(progress, b).attempts)
+}
