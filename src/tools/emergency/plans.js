@@ -38,7 +38,7 @@ export const entryFields = entry => ({
 
 export const isListenOnly = ({ freqMHz, mode }) => judgeDial({ mhz: freqMHz, mode, licenseClass: 'E' }).status === 'outside'
 
-export const describeEntry = ({ freqMHz, mode, tone }) => [`${formatMHz(freqMHz)} ${mode}`, tone && `tone ${formatTone(tone)}`].filter(Boolean).join(' · ')
+export const describeEntry = ({ freqMHz, mode, tone }) => [`${formatMHz(freqMHz)} MHz ${mode}`, tone && `tone ${formatTone(tone)}`].filter(Boolean).join(' · ')
 
 export function withEntry (entries, entry) {
   if (entries.some(({ id }) => id === entry.id)) return entries.map(other => other.id === entry.id ? entry : other)

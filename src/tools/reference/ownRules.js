@@ -9,7 +9,7 @@ function bandRules (licenseClass, areas) {
   if (licenseClass === 'none') return []
   const column = !areas ? null : areas.outsideRegion2 === 'none' ? 'Read the Region 2 column' : 'Your grid is not all in Region 2, so check which column applies'
   return [
-    { title: `Your ${CLASS_NAMES[licenseClass]} bands below 30 MHz`, note: column, id: '97.301', paragraph: HF_PARAGRAPHS[licenseClass] },
+    { title: `Your ${CLASS_NAMES[licenseClass]} bands below 30\u00A0MHz`, note: column, id: '97.301', paragraph: HF_PARAGRAPHS[licenseClass] },
     { title: 'Your bands from 6 m up', note: column, id: '97.301', paragraph: '(a)' }
   ]
 }

@@ -15,8 +15,9 @@ const termsOf = query => searchTerms(foldForSearch(query)
 
 function entryOf (kind, { id, label, title }, summary, passages) {
   const texts = passages.map(({ text }) => foldForSearch(text))
-  const heading = foldForSearch(label ? `${label} ${title}` : `${title} ${summary}`)
-  return { about: { kind, id, label, title, summary }, passages, texts, heading, whole: [heading, ...texts].join('\n') }
+  const name = foldForSearch(label ? `${label} ${title}` : title)
+  const heading = summary ? `${name} ${foldForSearch(summary)}` : name
+  return { about: { kind, id, label, title, summary }, passages, texts, name, heading, whole: [heading, ...texts].join('\n') }
 }
 
 const topicPassages = ({ body }) => body.map(({ heading, term, text }, index) => ({ place: `${index}`, text: heading ?? (term ? `${term}: ${text}` : text) }))
@@ -50,19 +51,22 @@ function bestPassage ({ passages, texts }, terms) {
   return best
 }
 
+const openingOf = text => excerptAround(text, [''])
+
 const resultOf = ({ about }, passage, terms) => ({
   ...about,
   key: `${about.id} ${passage?.place}`,
   place: passage?.place,
   paragraph: passage?.paragraph,
-  excerpt: passage ? excerptAround(passage.text, terms) ?? excerptAround(passage.text, ['']) : about.summary
+  excerpt: passage ? excerptAround(passage.text, terms) ?? openingOf(passage.text) : about.summary
 })
 
 function textResults (entries, terms) {
   const ranked = entries.filter(({ whole }) => hasEveryTerm(whole, terms)).map((entry, order) => {
     const inTitle = fit(entry.heading, terms, terms.join(' '))
     const { score, passage } = bestPassage(entry, terms)
-    return { entry, passage, order, score: score + TITLE_WEIGHT * inTitle }
+    const isTheSubject = hasEveryTerm(entry.name, terms)
+    return { entry, passage: isTheSubject ? undefined : passage, order, score: score + TITLE_WEIGHT * inTitle }
   })
   return ranked.sort((a, b) => b.score - a.score || a.order - b.order).map(({ entry, passage }) => resultOf(entry, passage, terms))
 }

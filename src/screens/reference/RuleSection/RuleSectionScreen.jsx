@@ -26,7 +26,7 @@ function SectionText ({ section, ...shown }) {
     <Screen flush scrollRef={scrollRef}>
       <Stack gap={0} {...contentProps}>
         <Stack padded gap={0.25}>
-          <MarkedText role="heading" variant="headlineSmall" text={section.title} terms={shown.terms} />
+          <MarkedText role="heading" variant="titleLarge" text={section.title} terms={shown.terms} />
           <Text variant="bodySmall" muted>47 CFR Part 97 as of {formatDay(PART_97.asOf)}</Text>
         </Stack>
         {section.blocks.length === 0 && <Stack padded><Text muted>The FCC keeps these section numbers free. They hold no rules.</Text></Stack>}

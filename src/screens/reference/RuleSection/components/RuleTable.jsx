@@ -3,7 +3,7 @@ import { useStyles, useTheme } from '../../../../styles'
 import { isWithin } from '../../../../tools/reference/rules'
 import { MarkedText } from '../../../../ui'
 
-const CHARACTER_WIDTH = 7
+const CHARACTER_WIDTH = 7.5
 const CELL_PADDING = 4
 
 // Each column is at least as wide as its longest word, so a table scrolls sideways only when its words would break.
@@ -29,7 +29,8 @@ export function RuleTable ({ block, place, target, targetRef, cited, terms }) {
       <ScrollView horizontal persistentScrollbar tabIndex={0} contentContainerStyle={styles.rows}>
         <View style={[styles.row, styles.titles]}>{cellsOf(block.columns, true)}</View>
         {block.rows.map(({ paragraph, cells, isHeading }, index) => {
-          const isCited = isWithin(paragraph, cited)
+          // Where the whole table is cited, the paragraph above it carries the mark.
+          const isCited = isWithin(paragraph, cited) && !isWithin(block.paragraph, cited)
           const isTarget = `${place}.${index}` === target
           return (
             <View

@@ -7,7 +7,7 @@ export default function IcsFormScreen ({ route: { params: { id } } }) {
   return (
     <Screen flush>
       <Stack padded>
-        <Text role="heading" variant="headlineSmall">{title}</Text>
+        <Text role="heading" variant="titleLarge">{title}</Text>
         <Text>{purpose}</Text>
       </Stack>
       <Section flush title="Who fills it in">
