@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">HamRadioToolkit</string>
+    <string name="app_name">Ham Radio Toolkit</string>
 </resources>

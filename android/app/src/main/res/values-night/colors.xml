@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#7DCDE7</color>
+</resources>

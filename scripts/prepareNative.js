@@ -1,0 +1,18 @@
+// Gradle and Xcode run this before they build. Its arguments go to the data step.
+import fs from 'node:fs'
+import { fail, run } from './commands.js'
+
+const namesIn = file => fs.existsSync(file)
+  ? [...fs.readFileSync(file, 'utf8').matchAll(/^\s*(?:export\s+)?([\w.-]+)\s*=/gm)].map(([, name]) => name)
+  : []
+
+// react-native-config copies every line into the app, where anyone can read it.
+const allowed = namesIn('.env.example')
+for (const file of ['.env', process.env.ENVFILE].filter(Boolean)) {
+  const strangers = namesIn(file).filter(name => !allowed.includes(name))
+  if (strangers.length > 0) {
+    fail(`error: ${file} is copied into the app, so it may hold only ${allowed.join(' and ')}. Remove ${strangers.join(', ')}. For signing, see docs/native.md.`)
+  }
+}
+
+run(process.execPath, ['scripts/data.js', ...process.argv.slice(2)])
