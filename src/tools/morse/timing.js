@@ -29,4 +29,4 @@ export function keying (text, timing) {
   return { elements, endMs }
 }
 
-export const patternOf = character => morse.codes[character].replace(/\./g, '·').replace(/-/g, '–')
+export const patternOf = character => [...morse.codes[character]].map(symbol => symbol === '.' ? '•' : '—').join(' ')

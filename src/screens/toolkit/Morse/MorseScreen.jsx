@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { saveSettings, selectSettings } from '../../../store/settings'
 import { drawItem, LAST_LESSON } from '../../../tools/morse/drills'
@@ -28,16 +28,20 @@ export default function MorseScreen () {
   const sound = useForm(morseFields(settings), { check: checkMorseSpeeds, live: true })
   const player = usePlayer()
   const drill = useDrill()
+  const copyField = useRef(null)
   const isAwaitingCopy = Boolean(drill.sent) && !drill.grade
   const followsLesson = mode === 'characters' || (mode === 'groups' && !usesAllCharacters)
   const isListeningOnly = mode === 'headCopy' && player.isPlaying
 
-  const send = text => sound.isValid && player.play(text, sound.values)
+  function send (text) {
+    if (sound.isValid) player.play(text, sound.values)
+  }
 
   function sendNext () {
     if (!sound.isValid) return
     const text = drawItem(mode, { lesson: followsLesson ? lesson : LAST_LESSON, callsign, homeGrid }, Math.random)
     drill.begin(text)
+    copyField.current.focus()
     send(text)
   }
 
@@ -72,11 +76,13 @@ export default function MorseScreen () {
       <ChoiceChips hideLabel label="Mode" options={MODES} value={mode} onChange={startingOver(setMode)} />
       <Score grade={drill.grade} total={drill.total} isPlaying={player.isPlaying} isAwaitingCopy={isAwaitingCopy} />
       <CodeField
+        inputRef={copyField}
         label="Your copy"
         hint={MODES.find(({ value }) => value === mode).hint}
         value={drill.copy}
         maxLength={LONGEST_COPY}
         submitBehavior="submit"
+        // The preview knows only the older name for this.
         blurOnSubmit={false}
         // Ignoring keys, unlike disabling the field, keeps the keyboard up between items.
         onChange={copy => isAwaitingCopy && !isListeningOnly && drill.setCopy(copy)}

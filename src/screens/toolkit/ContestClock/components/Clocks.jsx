@@ -19,7 +19,7 @@ function Clock ({ zone, face, variant }) {
   const { fonts } = useTheme()
   return (
     <Stack gap={0} accessible>
-      <Text variant={variant} maxFontSizeMultiplier={1.25} style={{ fontFamily: fonts.monoLarge.fontFamily }}>{face.withSeconds}</Text>
+      <Text variant={variant} maxFontSizeMultiplier={1.15} style={{ fontFamily: fonts.monoLarge.fontFamily }}>{face.withSeconds}</Text>
       <Text variant="bodyMedium" muted>{zone} · {face.date}</Text>
     </Stack>
   )

@@ -8,7 +8,7 @@ export function SunTimes ({ homeGrid, now }) {
   const { sunrise, sunset } = sunTimes(home, now)
   if (!sunrise || !sunset) return <Text variant="bodyMedium" muted>The sun does not {isDaylight(home, now) ? 'set' : 'rise'} at {homeGrid} today.</Text>
   return (
-    <Stack gap={0.5}>
+    <Stack>
       <SunEvent icon="weather-sunset-up" name={`Sunrise at ${homeGrid}`} time={sunrise} />
       <SunEvent icon="weather-sunset-down" name={`Sunset at ${homeGrid}`} time={sunset} />
     </Stack>
@@ -18,7 +18,7 @@ export function SunTimes ({ homeGrid, now }) {
 function SunEvent ({ icon, name, time }) {
   const nearestMinute = Math.round(time / MINUTE_MS) * MINUTE_MS
   return (
-    <Inline spread accessible>
+    <Inline spread accessible style={{ rowGap: 0 }}>
       <Inline>
         <Icon name={icon} size={20} color="tertiary" />
         <Text variant="bodyMedium">{name}</Text>

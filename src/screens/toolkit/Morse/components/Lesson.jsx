@@ -7,7 +7,7 @@ export function Lesson ({ lesson, onChange, onHear }) {
   return (
     <Section title={`Lesson ${lesson} of ${LAST_LESSON}`}>
       {lesson > 1 && <Text variant="mono">{charactersUpTo(lesson).join(' ')}</Text>}
-      <Text variant="bodyMedium" muted>Tap a new character to hear it.{lesson < LAST_LESSON && ' Add more once you copy 90%.'}</Text>
+      <Text variant="bodyMedium" muted>Tap one to hear it.{lesson < LAST_LESSON && ' Add more once you copy 90%.'}</Text>
       <Inline>
         {newest.map(character => (
           <Chip key={character} role="button" icon="volume-high" label={`${character}  ${patternOf(character)}`} aria-label={`Hear ${character}`} onPress={() => onHear(character)} />

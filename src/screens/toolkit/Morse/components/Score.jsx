@@ -12,13 +12,14 @@ function verdictOf ({ marks, correct, outOf }) {
 }
 
 function promptOf (isAwaitingCopy, isPlaying) {
-  if (!isAwaitingCopy) return 'Press Play and listen.'
-  return isPlaying ? 'Sending…' : 'Type your copy, then check it.'
+  if (!isAwaitingCopy) return { title: 'Ready', advice: 'Press Play and listen.' }
+  return isPlaying ? { title: 'Sending…', advice: 'Listen to the rhythm.' } : { title: 'Your turn', advice: 'Type your copy, then check it.' }
 }
 
-// Keeps one height throughout, so that the field below it stays under the thumb.
+// Has the same lines before and after a check, so that the field below it does not jump.
 export function Score ({ grade, total, isAwaitingCopy, isPlaying }) {
   const styles = useStyles(stylesFor)
+  const prompt = promptOf(isAwaitingCopy, isPlaying)
   const verdictColor = grade && (grade.correct === grade.outOf ? 'allowed' : 'error')
   return (
     <Panel gap={0.5}>
@@ -28,8 +29,8 @@ export function Score ({ grade, total, isAwaitingCopy, isPlaying }) {
               {grade.marks.map(({ character, isMissed }, index) => isMissed ? <InlineText key={index} style={styles.missed}>{character}</InlineText> : character)}
             </Text>
           )
-        : <Text aria-hidden variant="monoLarge" muted>· · ·</Text>}
-      <Text aria-live={grade ? 'polite' : undefined} muted color={verdictColor}>{grade ? verdictOf(grade) : promptOf(isAwaitingCopy, isPlaying)}</Text>
+        : <Text variant="headlineMedium">{prompt.title}</Text>}
+      <Text aria-live={grade ? 'polite' : undefined} muted color={verdictColor}>{grade ? verdictOf(grade) : prompt.advice}</Text>
       <Inline>
         <Fact label="This one" value={grade ? accuracy(grade) : '–'} />
         <Fact label="Accuracy so far" value={accuracy(total)} />
