@@ -6,8 +6,11 @@ export const openRecords = table => (dispatch, getState, { database }) => databa
 
 export const commitRecords = changes => (dispatch, getState, { database }) => database.commit(changes)
 
-// For what users edit. The times decide which copy wins when a backup is merged.
-export const stamped = (record, now = new Date().toISOString()) => ({ ...record, id: record.id ?? newId(), createdAt: record.createdAt ?? now, updatedAt: now })
+// For what users edit. `updatedAt` decides which copy wins when a backup is merged, so it rises even if the clock is set back.
+export function stamped (record, now = new Date().toISOString()) {
+  const updatedAt = record.updatedAt >= now ? new Date(Date.parse(record.updatedAt) + 1).toISOString() : now
+  return { ...record, id: record.id ?? newId(), createdAt: record.createdAt ?? now, updatedAt }
+}
 
 export const saveRecord = (table, record) => async dispatch => {
   const saved = stamped(record)

@@ -1,9 +1,12 @@
-import { keysUnder, saveFailure } from './rows'
-import { openTable, TABLE_PREFIX } from './table'
+import { readTableNames } from './pages'
+import { saveFailure } from './rows'
+import { openTable } from './table'
 
 export function createDatabase (storage, { onOpen, onChange, onDamage }) {
   const tables = new Map()
   let queue = Promise.resolve()
+  // A write that reported failure may still have landed. The next commit, to any table, puts all of its pages back.
+  let repairs = {}
 
   function open (name) {
     if (!tables.has(name)) {
@@ -18,31 +21,29 @@ export function createDatabase (storage, { onOpen, onChange, onDamage }) {
   }
 
   async function write (changes) {
+    const tableChanges = changes.filter(change => change.table)
+    if (new Set(tableChanges.map(({ table }) => table)).size < tableChanges.length) throw new Error('Not saved: a commit names a table twice.')
     const plans = []
-    for (const change of changes) plans.push((await open(change.table)).plan(change))
-    const rows = Object.assign({}, ...plans.map(plan => plan.rows))
+    for (const change of tableChanges) plans.push((await open(change.table)).plan(change))
+    const rows = Object.assign({}, repairs, ...plans.map(plan => plan.rows), ...changes.map(change => change.rows))
     if (Object.keys(rows).length === 0) return
     try {
       await storage.setMany(rows)
     } catch (error) {
-      plans.forEach(plan => plan.failed())
+      Object.assign(repairs, ...plans.map(plan => plan.rowsBefore()))
       throw saveFailure(error)
     }
+    repairs = {}
     onChange(plans.map(plan => plan.apply()))
   }
 
-  // Changes are [{ table, put, remove }], one per table, and land in one transaction. Commits run one at a time,
-  // so a function that makes the changes sees every earlier one.
+  // Changes are [{ table, put, remove }], one per table, or { rows } for other keys, and land in one transaction.
+  // Commits run one at a time, so a function that makes the changes sees every earlier one.
   function commit (changes) {
     const done = queue.then(async () => write(typeof changes === 'function' ? await changes(open) : changes))
     queue = done.catch(() => {})
     return done
   }
 
-  async function tableNames () {
-    const keys = await keysUnder(storage, TABLE_PREFIX)
-    return [...new Set(keys.map(key => key.slice(TABLE_PREFIX.length, key.lastIndexOf('/'))))]
-  }
-
-  return { open, commit, tableNames }
+  return { open, commit, tableNames: () => readTableNames(storage) }
 }

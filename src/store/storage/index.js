@@ -1,4 +1,5 @@
 export { createDatabase } from './database'
 export { cacheStorage, userStorage } from './databases'
-export { DAMAGED_PREFIX, keysUnder, parseOrNull, readRows } from './rows'
-export { createSettingsStorage } from './settingsStorage'
+export { DAMAGED_PREFIX, freeDamagedKey, keysUnder, originalKeyOf, parseOrNull, readRows } from './rows'
+export { createSettingsStorage, settingsRows } from './settingsStorage'
+export { LARGEST_RECORD } from './table'

@@ -12,10 +12,21 @@ export async function readRows (storage, keys) {
 
 export const keysUnder = async (storage, prefix) => (await storage.getAllKeys()).filter(key => key.startsWith(prefix))
 
-// The copy is written before the row is removed, so a cut in between loses nothing.
-export async function setAside (storage, key, text) {
-  await storage.setItem(`${DAMAGED_PREFIX}${Date.now()}/${key}`, text)
-  await storage.removeItem(key)
+// A key that none of `taken` has, so that no set-aside row is ever overwritten.
+export function freeDamagedKey (key, taken) {
+  let time = Date.now()
+  while (taken.has(`${DAMAGED_PREFIX}${time}/${key}`)) time++
+  return `${DAMAGED_PREFIX}${time}/${key}`
+}
+
+export const originalKeyOf = damagedKey => damagedKey.slice(damagedKey.indexOf('/', DAMAGED_PREFIX.length) + 1)
+
+// The copy and what replaces the row land together, so a cut neither loses the row nor sets it aside twice.
+export async function setAside (storage, key, text, replacement) {
+  const taken = new Set(await keysUnder(storage, DAMAGED_PREFIX))
+  await storage.setMany({ [freeDamagedKey(key, taken)]: text, [key]: replacement }).catch(cause => {
+    throw new Error('Part of it is damaged, and the phone’s storage refused to set that part aside. Free some space and try again.', { cause })
+  })
 }
 
 export function parseOrNull (text) {
@@ -27,3 +38,5 @@ export function parseOrNull (text) {
 }
 
 export const saveFailure = cause => new Error('Not saved: the phone’s storage refused the write. Free some space and try again.', { cause })
+
+export const newerDataFailure = () => new Error('This data was saved by a newer version of the app. Update the app to open it.')

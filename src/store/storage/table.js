@@ -1,88 +1,103 @@
-import { keysUnder, parseOrNull, readRows, setAside } from './rows'
+import { hasId, pageKey, pageText, readPages } from './pages'
 
-export const TABLE_PREFIX = 'records/'
-const PAGE_VERSION = 1
 // In characters. At three bytes each, the worst case, a page stays under 256 KB.
-const FULL_PAGE = 32000
 export const LARGEST_RECORD = 80000
+const EMPTY_PAGE = pageText([]).length
+const LARGEST_PAGE = EMPTY_PAGE + LARGEST_RECORD + 1
+// New records go to a new page from here on, which leaves room for edits.
+const FULL_PAGE = 32000
 
-const pageText = records => JSON.stringify({ version: PAGE_VERSION, records })
-const isPage = page => page?.version === PAGE_VERSION && Array.isArray(page.records) && page.records.every(record => typeof record?.id === 'string')
+// With the comma that follows it.
+function sizeOf (record) {
+  const { length } = JSON.stringify(record)
+  if (length > LARGEST_RECORD) throw new Error('Not saved: this entry is too large. Shorten it or split it in two.')
+  return length + 1
+}
+
+function countThatFit (records) {
+  let size = EMPTY_PAGE
+  const firstOver = records.findIndex(record => (size += sizeOf(record)) > LARGEST_PAGE)
+  return firstOver < 0 ? records.length : firstOver
+}
+
+// A draft is { pages, sizes, texts }, where `texts` has the pages to write, by number.
+function setPage (draft, number, records, text = pageText(records)) {
+  draft.pages[number] = records
+  draft.sizes[number] = text.length
+  draft.texts.set(number, text)
+}
+
+// What no longer fits a page moves to the start of the next, so the order holds.
+function revisePages (draft, numbers, revise) {
+  let carried = []
+  for (let number = 0; number < draft.pages.length || carried.length > 0; number++) {
+    if (!numbers.has(number) && carried.length === 0) continue
+    const records = carried.concat(revise(draft.pages[number] ?? []))
+    const text = pageText(records)
+    carried = text.length > LARGEST_RECORD ? records.splice(countThatFit(records)) : []
+    setPage(draft, number, records, carried.length > 0 ? pageText(records) : text)
+  }
+}
+
+// Emptied pages at the end are used again, so a table that is reset or reordered does not keep growing.
+function appendRecords (draft, records) {
+  let number = Math.max(0, draft.pages.length - 1)
+  while (number > 0 && draft.pages[number].length === 0) number--
+  let page = draft.pages[number]?.slice() ?? []
+  let size = draft.sizes[number] ?? EMPTY_PAGE
+  const filled = new Map()
+  for (const record of records) {
+    const added = sizeOf(record)
+    if (page.length > 0 && size + added > FULL_PAGE) {
+      number++
+      page = []
+      size = EMPTY_PAGE
+    }
+    page.push(record)
+    size += added
+    filled.set(number, page)
+  }
+  filled.forEach((filledPage, filledNumber) => setPage(draft, filledNumber, filledPage))
+}
 
 // Records with an `id`, kept in order in numbered pages. There is no index row that could disagree with them.
 export async function openTable (storage, name, onDamage) {
-  const prefix = `${TABLE_PREFIX}${name}/`
   let pages = []
-  let lastPageSize = 0
+  let sizes = []
   const pageOf = new Map()
-  // A write that reported failure may still have landed, so the next one writes those pages again.
-  const unsure = new Set()
+  const indexPage = number => pages[number].forEach(({ id }) => pageOf.set(id, number))
 
-  const keys = await keysUnder(storage, prefix)
-  const rows = await readRows(storage, keys)
-  for (const key of keys) {
-    const number = Number(key.slice(prefix.length))
-    const page = parseOrNull(rows[key])
-    if (page?.version > PAGE_VERSION) throw new Error('This data was saved by a newer version of the app. Update the app to open it.')
-    if (isPage(page)) {
-      if (number >= pages.length) lastPageSize = rows[key].length
-      pages[number] = page.records
-      for (const record of page.records) pageOf.set(record.id, number)
-    } else {
-      await setAside(storage, key, rows[key])
-      onDamage(key)
-    }
+  for (const { number, records, size } of await readPages(storage, name, onDamage)) {
+    pages[number] = records
+    sizes[number] = size
+    indexPage(number)
   }
   pages = Array.from(pages, records => records ?? [])
 
   // Works out the rows to write. Nothing changes in memory until `apply`.
+  // A put keeps a record's place, unless its ID is also removed: then it moves to the end.
   function plan ({ put = [], remove = [] }) {
-    const next = pages.slice()
-    const touched = new Set(unsure)
-    const edits = new Map(remove.map(id => [id, null]))
+    if (!put.every(hasId)) throw new Error(`Not saved: a record for ${name} has no ID.`)
     const removed = new Set(remove)
-    const appended = []
-    for (const record of new Map(put.map(each => [each.id, each])).values()) {
-      if (pageOf.has(record.id) && !removed.has(record.id)) edits.set(record.id, record)
-      else appended.push(record)
-    }
-    const edited = new Set([...edits.keys()].filter(id => pageOf.has(id)).map(id => pageOf.get(id)))
-    const onlyAppended = edited.size === 0
+    const latest = new Map(put.map(record => [record.id, record]))
+    const appended = [...latest.values()].filter(({ id }) => !pageOf.has(id) || removed.has(id))
+    const edited = new Set([...removed, ...latest.keys()].filter(id => pageOf.has(id)).map(id => pageOf.get(id)))
 
-    const overflow = []
-    for (const number of edited) {
-      next[number] = next[number].map(record => edits.has(record.id) ? edits.get(record.id) : record).filter(Boolean)
-      while (pageText(next[number]).length > LARGEST_RECORD) overflow.unshift(next[number].pop())
-      touched.add(number)
-    }
+    const draft = { pages: pages.slice(), sizes: sizes.slice(), texts: new Map() }
+    if (edited.size > 0) revisePages(draft, edited, records => records.filter(({ id }) => !removed.has(id)).map(record => latest.get(record.id) ?? record))
+    appendRecords(draft, appended)
 
-    const placed = []
-    let last = next.length - 1
-    let size = edited.has(last) ? pageText(next[last]).length : lastPageSize
-    for (const record of overflow.concat(appended)) {
-      const length = JSON.stringify(record).length + 1
-      if (length > LARGEST_RECORD) throw new Error('Not saved: this entry is too large. Shorten it or split it in two.')
-      if (last < 0 || size + length > FULL_PAGE) {
-        next[++last] = []
-        size = 0
-      }
-      if (next[last] === pages[last]) next[last] = next[last].slice()
-      next[last].push(record)
-      size += length
-      touched.add(last)
-      placed.push([record.id, last])
-    }
-
+    const numbers = [...draft.texts.keys()]
+    const rowsOf = textOf => Object.fromEntries(numbers.map(number => [pageKey(name, number), textOf(number)]))
     return {
-      rows: Object.fromEntries([...touched].map(number => [prefix + number, pageText(next[number] ?? [])])),
-      failed: () => touched.forEach(number => unsure.add(number)),
+      rows: rowsOf(number => draft.texts.get(number)),
+      rowsBefore: () => rowsOf(number => pageText(pages[number] ?? [])),
       apply () {
-        pages = next
-        lastPageSize = size
-        unsure.clear()
-        remove.forEach(id => pageOf.delete(id))
-        placed.forEach(([id, number]) => pageOf.set(id, number))
-        return { table: name, pages, appended: onlyAppended ? appended : null }
+        pages = draft.pages
+        sizes = draft.sizes
+        removed.forEach(id => pageOf.delete(id))
+        numbers.forEach(indexPage)
+        return { table: name, pages, appended: edited.size === 0 ? appended : null }
       }
     }
   }
