@@ -1,4 +1,5 @@
 export const SETTINGS_ROUTES = [
   { name: 'Welcome', title: 'Welcome', load: () => require('./Settings/WelcomeScreen') },
+  { name: 'Backup', title: 'Backup', load: () => require('./Backup/BackupScreen') },
   { name: 'Settings', title: 'Settings', load: () => require('./Settings/SettingsScreen') }
 ]

@@ -3,6 +3,7 @@ import { saveSettings, selectSettings } from '../../../store/settings'
 import { CLASS_NAMES, nextClassUp, POOLS } from '../../../tools/classes'
 import { checkMorseSpeeds, morseFields } from '../../../tools/morse/settings'
 import { ChoiceChips, FormScreen, NumberField, Section, useForm } from '../../../ui'
+import { BackupSection } from '../Backup/BackupSection'
 import { DisplaySection } from './components/DisplaySection'
 import { LiveDataSection } from './components/LiveDataSection'
 import { StationFields } from './components/StationFields'
@@ -37,6 +38,7 @@ export default function SettingsScreen () {
       </Section>
       <DisplaySection />
       <LiveDataSection />
+      <BackupSection />
     </FormScreen>
   )
 }

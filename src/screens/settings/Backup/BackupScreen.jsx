@@ -1,0 +1,79 @@
+import { useState } from 'react'
+import { useDispatch } from 'react-redux'
+import { pickTextFile, shareTextFile } from '../../../platform/files'
+import { makeBackup, previewRestore, restoreBackup } from '../../../store/backup'
+import { LARGEST_BACKUP_MEGABYTES } from '../../../tools/backup/file'
+import { formatCount } from '../../../tools/format'
+import { Button, Inline, Notice, Screen, Section, Text, useAppBar, useFeedback } from '../../../ui'
+import { RestorePreview } from './components/RestorePreview'
+
+// Years of data take a moment, so the spinner is drawn first.
+const nextFrame = () => new Promise(resolve => requestAnimationFrame(resolve))
+
+export default function BackupScreen ({ navigation }) {
+  const dispatch = useDispatch()
+  const { toast } = useFeedback()
+  const [preview, setPreview] = useState(null)
+  const [notice, setNotice] = useState(null)
+  const [running, setRunning] = useState(null)
+  useAppBar({ title: preview ? 'Restore' : 'Backup' })
+
+  const buttonFor = (task, action) => ({
+    busy: running === task,
+    disabled: running !== null && running !== task,
+    async onPress () {
+      setNotice(null)
+      setRunning(task)
+      await nextFrame()
+      await action().catch(error => setNotice({ tone: 'bad', message: error.message }))
+      setRunning(null)
+    }
+  })
+
+  const backUp = buttonFor('backUp', async () => {
+    const { unusable, ...file } = await dispatch(makeBackup(Date.now()))
+    await shareTextFile(file)
+    if (unusable > 0) setNotice({ tone: 'caution', message: `The backup holds ${formatCount(unusable, 'damaged entry', 'damaged entries')} that a restore will set aside and not show.` })
+  })
+
+  const pick = buttonFor('pick', async () => {
+    const file = await pickTextFile({ maxMegabytes: LARGEST_BACKUP_MEGABYTES })
+    if (file) setPreview({ name: file.name, ...await dispatch(previewRestore(file)) })
+  })
+
+  const restore = buttonFor('restore', async () => {
+    await dispatch(restoreBackup(preview.backup))
+    toast('Backup restored')
+    // The Settings form underneath still holds the old values, and saving it would write them back.
+    navigation.popToTop()
+  })
+
+  const cancel = buttonFor('cancel', async () => setPreview(null))
+
+  const footer = (
+    <>
+      {notice && <Notice tone={notice.tone}>{notice.message}</Notice>}
+      {!preview && <Button icon="export-variant" label="Save a backup" {...backUp} />}
+      {preview && (
+        <Inline>
+          <Button grow={preview.plan.changesNothing} kind="outlined" label={preview.plan.changesNothing ? 'Close' : 'Cancel'} {...cancel} />
+          {!preview.plan.changesNothing && <Button grow label="Restore" {...restore} />}
+        </Inline>
+      )}
+    </>
+  )
+  if (preview) return <Screen key="preview" flush footer={footer}><RestorePreview {...preview} /></Screen>
+  return (
+    <Screen footer={footer}>
+      <Text variant="headlineSmall">Your data is only on this phone</Text>
+      <Section title="Back up">
+        <Text variant="bodyMedium">One file holds your study progress, log, saved repeaters, emergency plans and contacts, and settings. Send it somewhere off this phone.</Text>
+        <Text variant="bodyMedium" muted>It is not encrypted. Your QRZ.com or HamQTH account is never in it.</Text>
+      </Section>
+      <Section title="Restore">
+        <Text variant="bodyMedium">A restore adds to what is on this phone. You see what would change first.</Text>
+        <Button kind="outlined" icon="file-restore-outline" label="Choose a backup file" {...pick} />
+      </Section>
+    </Screen>
+  )
+}
