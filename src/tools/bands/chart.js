@@ -7,9 +7,7 @@ export const LEGAL_LIMIT = { maxWatts: 1500, unit: 'PEP', cite: '97.313(b)' }
 const TECHNICIAN_HF_POWER = { maxWatts: 200, unit: 'PEP', cite: '97.313(c)(2)' }
 const HF_CLASS_CITES = { T: '97.301(e)', G: '97.301(d)', E: '97.301(b)' }
 
-export const BANDS = table.bands.map(({ id, name, group, segments }) => ({
-  id, name, group, lowMHz: segments[0].lowMHz, highMHz: segments[segments.length - 1].highMHz
-}))
+export const BANDS = table.bands.map(({ id, name, segments }) => ({ id, name, lowMHz: segments[0].lowMHz, highMHz: segments[segments.length - 1].highMHz }))
 
 export const classCite = (licenseClass, mhz) => licenseClass === 'none' ? '97.7' : mhz > 30 ? '97.301(a)' : HF_CLASS_CITES[licenseClass]
 export const refusal = cite => ({ allowed: false, maxWatts: null, unit: null, cite, conditions: [] })

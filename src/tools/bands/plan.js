@@ -12,6 +12,9 @@ export const LANES = ['CW', 'data', 'phone']
 const segmentsOf = (band, licenseClass, homeGrid) => chartFor(licenseClass, homeGrid).segments.filter(segment => segment.band === band.id)
 const mhzAway = (band, mhz) => Math.max(band.lowMHz - mhz, mhz - band.highMHz, 0)
 
+// More power is a gain too: green must never show a limit that is not the user's own.
+const stateOf = (own, shownWatts) => own.maxWatts >= shownWatts ? 'yours' : 'added'
+
 export const bandById = id => BANDS.find(band => band.id === id)
 export const nearestBand = mhz => BANDS.reduce((nearest, band) => mhzAway(band, mhz) < mhzAway(nearest, mhz) ? band : nearest)
 export const hasPrivileges = (band, licenseClass, homeGrid) => segmentsOf(band, licenseClass, homeGrid).some(({ modes }) => modes.length > 0)
@@ -20,13 +23,15 @@ export const hasPrivileges = (band, licenseClass, homeGrid) => segmentsOf(band, 
 export const formatEdge = mhz => mhz < 30 ? formatMHz(mhz) : String(mhz)
 
 // One lane per mode, each a list of blocks: 'yours', 'added' by the previewed class, or 'locked' with the class that it `needs`.
+// `ownWatts` is below `maxWatts` where the previewed class adds only power.
 export function lanesOf (band, { ownClass, shownClass, homeGrid }) {
-  const has = (licenseClass, index, mode) => segmentsOf(band, licenseClass, homeGrid)[index].modes.includes(mode)
+  const privilege = (licenseClass, index, mode) => segmentsOf(band, licenseClass, homeGrid)[index].privileges[mode]
   return LANES.map(mode => {
-    const blocks = segmentsOf(band, shownClass, homeGrid).flatMap(({ lowMHz, highMHz, openModes, modes, maxWatts, unit }, index) => {
+    const blocks = segmentsOf(band, shownClass, homeGrid).flatMap(({ lowMHz, highMHz, centerMHz, openModes, modes, maxWatts, unit }, index) => {
       if (!openModes.includes(mode)) return []
-      if (modes.includes(mode)) return { lowMHz, highMHz, state: has(ownClass, index, mode) ? 'yours' : 'added', maxWatts, unit }
-      return { lowMHz, highMHz, state: 'locked', needs: POOLS.find(licenseClass => has(licenseClass, index, mode)) ?? null }
+      const ownWatts = privilege(ownClass, index, mode).maxWatts
+      if (modes.includes(mode)) return { lowMHz, highMHz, centerMHz, state: ownWatts ? 'yours' : 'added', maxWatts, ownWatts, unit }
+      return { lowMHz, highMHz, centerMHz, state: 'locked', needs: POOLS.find(licenseClass => privilege(licenseClass, index, mode).allowed) ?? null }
     })
     return { mode, blocks: mergeRuns(blocks, ({ state, needs, maxWatts }) => `${state} ${needs} ${maxWatts}`) }
   })
@@ -34,26 +39,30 @@ export function lanesOf (band, { ownClass, shownClass, homeGrid }) {
 
 // The band in words: runs with the same modes and power, and for a closed one the class that it `needs`.
 export function segmentListOf (band, { ownClass, shownClass, homeGrid }) {
-  const modesOf = (licenseClass, index) => segmentsOf(band, licenseClass, homeGrid)[index].modes
+  const segmentFor = (licenseClass, index) => segmentsOf(band, licenseClass, homeGrid)[index]
   const segments = segmentsOf(band, shownClass, homeGrid).map((segment, index) => {
-    if (segment.modes.length > 0) return { ...segment, state: modesOf(ownClass, index).length < segment.modes.length ? 'added' : 'yours' }
-    return { ...segment, modes: segment.openModes, state: 'locked', needs: POOLS.find(licenseClass => modesOf(licenseClass, index).length > 0) ?? null }
+    const own = segmentFor(ownClass, index)
+    if (segment.modes.length > 0) return { ...segment, state: own.modes.length < segment.modes.length ? 'added' : stateOf(own, segment.maxWatts) }
+    return { ...segment, modes: segment.openModes, state: 'locked', needs: POOLS.find(licenseClass => segmentFor(licenseClass, index).modes.length > 0) ?? null }
   })
   return mergeRuns(segments, ({ state, needs, modes, maxWatts }) => `${state} ${needs} ${modes} ${maxWatts}`)
 }
 
+// A 60 m channel is known by its center, not its edges.
 export function edgesOf (lanes) {
-  const edges = lanes.flatMap(({ blocks }) => blocks.flatMap(({ lowMHz, highMHz }) => [lowMHz, highMHz]))
+  const edges = lanes.flatMap(({ blocks }) => blocks.flatMap(({ lowMHz, highMHz, centerMHz }) => centerMHz ?? [lowMHz, highMHz]))
   return [...new Set(edges)].sort((a, b) => a - b)
 }
+
+// A dial frequency well inside a segment. A channel's low edge is its USB dial.
+export const dialWithin = ({ lowMHz, highMHz, centerMHz }) => centerMHz ? lowMHz : Number(((lowMHz + highMHz) / 2).toFixed(lowMHz < 1 ? 4 : 3))
 
 // A place to start on a band: its FM or SSB meeting point if the class may use it, else any that it may, else the middle.
 export function startingFrequency (band, licenseClass, homeGrid) {
   const calling = callingFrequenciesOf(band.id).filter(({ listenOnly }) => !listenOnly)
   const voiceFirst = [...['FM', 'SSB', 'USB'].flatMap(voice => calling.filter(({ mode }) => mode === voice)), ...calling]
   const usable = voiceFirst.find(({ mhz, mode }) => judgeDial({ mhz, mode, licenseClass, homeGrid }).usable)
-  const { lowMHz, highMHz } = segmentsOf(band, licenseClass, homeGrid).pop()
-  return (usable ?? voiceFirst[0])?.mhz ?? Math.round((lowMHz + highMHz) * 5e3) / 1e4
+  return (usable ?? voiceFirst[0])?.mhz ?? dialWithin(segmentsOf(band, licenseClass, homeGrid).pop())
 }
 
 // The mode that stands for each lane at a dial frequency: the one asked about, else what is customary there.
@@ -68,7 +77,7 @@ export function customAt (mhz, homeGrid) {
   const calling = callingFrequencyAt(mhz)
   if (calling) return calling.listenOnly ? `${calling.name}: listen only` : calling.name
   if (segmentsTouching(chartFor('none', homeGrid), mhz).length === 0) return 'Outside US ham bands'
-  return commonUseAt(mhz)?.use ?? 'No set use'
+  return commonUseAt(mhz)?.use ?? 'No common use listed'
 }
 
 export function readoutAt (mhz, { ownClass, shownClass, homeGrid }, askedMode) {
@@ -79,7 +88,7 @@ export function readoutAt (mhz, { ownClass, shownClass, homeGrid }, askedMode) {
   const rows = LANES.map(lane => {
     const mode = modes[lane]
     const verdict = judge(mode, shownClass)
-    const state = !verdict.usable ? 'locked' : judge(mode, ownClass).usable ? 'yours' : 'added'
+    const state = verdict.usable ? stateOf(judge(mode, ownClass), verdict.maxWatts) : 'locked'
     const sentAs = mode === 'SSB' || mode === 'DATA' ? signalOf(mode, mhz).sideband : mode
     return { lane, sentAs, state, verdict }
   })

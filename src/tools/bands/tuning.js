@@ -52,26 +52,25 @@ export function nextStop ({ stops, lowMHz, highMHz }, mhz, direction) {
   return direction > 0 ? ahead[0]?.mhz ?? highMHz : ahead.pop()?.mhz ?? lowMHz
 }
 
-// Ruler marks on round frequencies, as fractions of the scale. Every fifth is major.
+// Ruler marks on round frequencies. Every fifth is major.
 export function rulerMarks (scale) {
   const span = scale.highMHz - scale.lowMHz
   const decade = 10 ** Math.floor(Math.log10(span / MOST_MARKS))
   const step = [1, 2, 5, 10].map(multiple => multiple * decade).find(candidate => span / candidate <= MOST_MARKS)
   const first = Math.ceil(scale.lowMHz / step - 1e-6)
   const count = Math.floor(scale.highMHz / step + 1e-6) - first + 1
-  return Array.from({ length: count }, (_, index) => ({ at: fractionOf(scale, (first + index) * step), major: (first + index) % 5 === 0 }))
+  return Array.from({ length: count }, (_, index) => ({ mhz: Math.round((first + index) * step * 1e6) / 1e6, major: (first + index) % 5 === 0 }))
 }
 
-// Spreads labels ({ center, width }) over rows so that none overlap or leave the scale. One that fits no row is left out.
-export function staggerLabels (labels, { width, rows, overhang, gap }) {
-  const taken = Array.from({ length: rows }, () => [])
-  const endsFirst = [labels[0], labels[labels.length - 1], ...labels.slice(1, -1)]
-  return endsFirst.flatMap(label => {
+// Spreads labels ({ center, width, rows }) so that none overlap or leave the scale. Earlier ones choose first, and one
+// that fits none of its rows is left out.
+export function staggerLabels (labels, { width, overhang, gap }) {
+  const placed = []
+  for (const label of labels) {
     const left = Math.min(width + overhang - label.width, Math.max(-overhang, label.center - label.width / 2))
-    const row = taken.findIndex(others => others.every(other => left >= other.left + other.width + gap || left + label.width + gap <= other.left))
-    if (row < 0) return []
-    const placed = { ...label, left, row }
-    taken[row].push(placed)
-    return placed
-  })
+    const isFree = row => placed.every(other => other.row !== row || left >= other.left + other.width + gap || left + label.width + gap <= other.left)
+    const row = Array.from({ length: label.rows }, (_, index) => index).find(isFree)
+    if (row !== undefined) placed.push({ ...label, left, row })
+  }
+  return placed
 }

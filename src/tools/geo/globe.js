@@ -1,32 +1,12 @@
-import { geoArea, geoAzimuthalEquidistant, geoDistance, geoGraticule, geoInterpolate, geoPath } from 'd3-geo'
-import { feature, mesh } from 'topojson-client'
-import world from 'world-atlas/countries-110m.json' with { type: 'json' }
+import { geoAzimuthalEquidistant, geoGraticule, geoInterpolate, geoPath } from 'd3-geo'
 import { EARTH_RADIUS_KM, RADIANS } from './greatCircle.js'
 import { gridCorners, toLonLat } from './gridSquare.js'
+import { outlinesAround } from './outlines.js'
 
-const CLOSE_UP_DEGREES = 30
-const COARSE_STEP_DEGREES = 2.5
-
-function thinned (ring) {
-  const kept = [ring[0]]
-  for (const [lon, lat] of ring) {
-    const [lastLon, lastLat] = kept[kept.length - 1]
-    if (Math.hypot((lon - lastLon) * Math.cos(lat * RADIANS), lat - lastLat) >= COARSE_STEP_DEGREES) kept.push([lon, lat])
-  }
-  return [...kept, ring[0]]
-}
-
-const SHORES = feature(world, world.objects.land).features[0].geometry.coordinates
-const BORDERS = mesh(world, world.objects.countries, (one, other) => one !== other).coordinates
-// A wide view needs a fifth of the points. Thinning can turn an islet inside out, which d3 would fill as the whole globe.
-const COARSE_SHORES = SHORES.map(([outline]) => [thinned(outline)])
-  .filter(coordinates => coordinates[0].length > 3 && geoArea({ type: 'Polygon', coordinates }) < Math.PI)
 const FIELD_LINES = geoGraticule().extent([[-180, -80], [180, 80.001]]).step([20, 10]).precision(10)()
 
 const SHORTEST_VIEW_KM = 1200
 const PATH_SHARE_OF_VIEW = 0.72
-const LONGEST_BORDER_DEGREES = 45
-const ISLAND_POINTS = 300
 const LARGEST_CLIP_DEGREES = 150
 
 const square = grid => ({ type: 'Polygon', coordinates: [[...gridCorners(grid), gridCorners(grid)[0]].map(toLonLat)] })
@@ -45,16 +25,15 @@ export function drawGlobe (path, width, height) {
   projection.scale(scale).translate([width / 2, height / 2]).clipAngle(Math.min(LARGEST_CLIP_DEGREES, cornerDegrees + 1)).precision(1)
 
   const draw = geoPath(projection).digits(1)
-  const isCloseUp = cornerDegrees < CLOSE_UP_DEGREES
-  const isNear = line => geoDistance(line[0], middle) / RADIANS < cornerDegrees + LONGEST_BORDER_DEGREES
+  const { land, borders } = outlinesAround(middle, cornerDegrees)
   const pin = (point, grid) => {
     const [x, y] = projection(toLonLat(point))
     return { x, y, grid, square: draw(square(grid)) }
   }
   return {
     sea: draw({ type: 'Sphere' }),
-    land: draw({ type: 'MultiPolygon', coordinates: isCloseUp ? SHORES.filter(([outline]) => outline.length > ISLAND_POINTS || isNear(outline)) : COARSE_SHORES }) ?? '',
-    borders: (isCloseUp && draw({ type: 'MultiLineString', coordinates: BORDERS.filter(isNear) })) || '',
+    land: draw(land) ?? '',
+    borders: draw(borders) ?? '',
     fields: draw(FIELD_LINES) ?? '',
     route: draw({ type: 'LineString', coordinates: points.map(toLonLat) }),
     pins: [pin(from, path.fromGrid), pin(to, path.toGrid)]

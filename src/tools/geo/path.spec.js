@@ -1,6 +1,8 @@
+import { geoArea } from 'd3-geo'
 import fc from 'fast-check'
 import { drawGlobe } from './globe.js'
 import { gridAt } from './grid.js'
+import { outlinesAround } from './outlines.js'
 import { gridPath, regionAround, wrapLongitude } from './path.js'
 
 const anyGrid = fc.tuple(fc.integer({ min: -900, max: 900 }), fc.integer({ min: -1800, max: 1800 }), fc.constantFrom(4, 6))
@@ -49,4 +51,10 @@ test('the drawing holds both ends and the line between', () => {
     expect(paths.route).toMatch(/^M/)
     expect(Object.values(paths).join()).not.toMatch(/NaN|Infinity|null/)
   }), { examples: HARD_PAIRS })
+})
+
+test('no view turns the land inside out', () => {
+  fc.assert(fc.property(fc.integer({ min: -180, max: 180 }), fc.integer({ min: -90, max: 90 }), fc.integer({ min: 8, max: 170 }), (lon, lat, degrees) => {
+    expect(geoArea(outlinesAround([lon, lat], degrees).land) / (4 * Math.PI)).toBeCloseTo(0.28, 1)
+  }))
 })

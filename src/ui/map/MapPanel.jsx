@@ -9,9 +9,9 @@ import { Stack } from '../layout/Boxes'
 const TILE_TIMEOUT_MS = 10000
 
 const NOTES = {
-  noKey: { words: 'The map is unavailable: this build has no Google Maps key.' },
-  offline: { words: 'The map is unavailable while you are offline.' },
-  failed: { words: 'The map is unavailable: Google did not send it.', action: 'Try again' },
+  noKey: { words: 'The Google map is unavailable: this build has no key for it.' },
+  offline: { words: 'The Google map is unavailable while you are offline.' },
+  failed: { words: 'The Google map is unavailable: it did not load.', action: 'Try again' },
   unasked: { words: 'Loading the map tells Google which area you are looking at.', action: 'Load map', icon: 'map-outline' }
 }
 

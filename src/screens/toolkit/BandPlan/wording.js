@@ -1,14 +1,18 @@
 import { formatEdge } from '../../../tools/bands/plan'
-import { CLASS_NAMES } from '../../../tools/classes'
+import { CLASS_NAMES, classRank } from '../../../tools/classes'
 
 export const LANE_NAMES = { CW: 'CW', data: 'Data', phone: 'Phone' }
 export const STATE_ICONS = { yours: 'check-bold', added: 'plus-thick', locked: 'lock-outline' }
 
-export const formatRange = ({ lowMHz, highMHz }) => `${formatEdge(lowMHz)}–${formatEdge(highMHz)}`
+export const formatRange = ({ lowMHz, highMHz, centerMHz }) => centerMHz ? `${formatEdge(centerMHz)} channel` : `${formatEdge(lowMHz)}–${formatEdge(highMHz)}`
 
-// A readout row's verdict, which in a preview is not the user's own.
-export function verdictWords ({ state, verdict }, { shownClass }) {
-  if (state === 'added') return verdict.label.replace('Yours', `With ${CLASS_NAMES[shownClass]}`)
+// Whose an open block is. In a preview it is not always the user's own.
+export function ownerWords (state, { ownClass, shownClass }) {
+  return state === 'added' || classRank(shownClass) < classRank(ownClass) ? `As ${CLASS_NAMES[shownClass]}` : 'Yours'
+}
+
+export function verdictWords ({ state, verdict }, view) {
+  if (verdict.usable) return verdict.label.replace('Yours', ownerWords(state, view))
   if (verdict.status === 'noClass') return verdict.needs ? `Needs ${CLASS_NAMES[verdict.needs]}` : 'Not here'
   return verdict.label
 }

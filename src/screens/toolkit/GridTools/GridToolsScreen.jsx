@@ -18,7 +18,10 @@ export default function GridToolsScreen ({ route }) {
 function GridTools ({ linkedGrid, homeGrid, distanceUnit }) {
   const styles = useStyles(stylesFor)
   // An empty From stands for the home grid, and so follows a change of it.
-  const form = useForm({ from: { parse: typed => parseGrid(typed.trim() || homeGrid || '') }, to: { initial: linkedGrid?.slice(0, 6), parse: parseGrid } })
+  const fields = { from: { parse: typed => parseGrid(typed.trim() || homeGrid || '') }, to: { initial: linkedGrid?.slice(0, 6), parse: parseGrid } }
+  const form = useForm(fields)
+  // There is no button to press, so a full-length grid that is wrong says so at once.
+  const field = name => ({ ...form.field(name), ...[4, 6].includes(form.typed[name].trim().length) && { error: fields[name].parse(form.typed[name]).error } })
   const { from, to } = form.values
   const path = useMemo(() => from && to ? gridPath(from, to) : null, [from, to])
 
@@ -26,11 +29,11 @@ function GridTools ({ linkedGrid, homeGrid, distanceUnit }) {
     <Screen>
       <OwnGrid homeGrid={homeGrid} onLocated={grid => form.set({ from: grid })} />
       <View style={styles.pair}>
-        <GridField {...form.field('from')} label="From grid" placeholder={homeGrid || undefined} hint={homeGrid && !form.typed.from ? 'Your home grid' : undefined} style={styles.field} />
+        <GridField {...field('from')} label="From grid" placeholder={homeGrid || undefined} hint={homeGrid && !form.typed.from ? 'Your home grid' : undefined} style={styles.field} />
         <View style={styles.swap}>
           <IconButton icon="swap-horizontal" label="Swap the grids" disabled={!path} onPress={() => form.set({ from: to, to: from })} />
         </View>
-        <GridField {...form.field('to')} label="To grid" style={styles.field} />
+        <GridField {...field('to')} label="To grid" style={styles.field} />
       </View>
       {path
         ? (

@@ -1,26 +1,27 @@
 import { callingFrequenciesOf, commonUsesOf } from '../../../../tools/bands/customs'
-import { segmentListOf } from '../../../../tools/bands/plan'
+import { dialWithin, segmentListOf } from '../../../../tools/bands/plan'
 import { formatPower } from '../../../../tools/bands/privileges'
 import { listed } from '../../../../tools/bands/upgrade'
 import { CLASS_NAMES } from '../../../../tools/classes'
 import { formatMHz } from '../../../../tools/format'
 import { Inline, Row, Section, Stack, Tag, Text } from '../../../../ui'
 import { PrivilegeBadge } from '../../../../ui/radio/PrivilegeBadge'
-import { STATE_ICONS, formatRange } from '../wording'
+import { STATE_ICONS, formatRange, ownerWords } from '../wording'
 
 const TONES = { yours: 'good', added: 'caution', locked: 'closed' }
 
 function SegmentRow ({ segment, view, onPick }) {
-  const { state, needs, modes, ssbOnly, closedLabel, lowMHz } = segment
-  const standing = { yours: 'Yours', added: `With ${CLASS_NAMES[view.shownClass]}`, locked: needs ? `Needs ${CLASS_NAMES[needs]}` : closedLabel }[state]
+  const { state, needs, modes, ssbOnly, closedLabel } = segment
+  const standing = state !== 'locked' ? ownerWords(state, view) : needs ? `Needs ${CLASS_NAMES[needs]}` : closedLabel
   const modeWords = listed(modes.map(mode => mode === 'phone' && ssbOnly ? 'SSB' : mode))
+  const terms = state === 'locked' ? modeWords : `${modeWords} · ${formatPower(segment)}`
   return (
-    <Row onPress={() => onPick(lowMHz)}>
+    <Row aria-label={`${formatRange(segment)}: ${standing}. ${terms}`} onPress={() => onPick(dialWithin(segment))}>
       <Inline spread>
         <Text variant="monoBold">{formatRange(segment)}</Text>
         <Tag label={standing} tone={TONES[state]} icon={STATE_ICONS[state]} />
       </Inline>
-      <Text variant="bodyMedium" muted>{state === 'locked' ? modeWords : `${modeWords} · ${formatPower(segment)}`}</Text>
+      <Text variant="bodyMedium" muted>{terms}</Text>
     </Row>
   )
 }

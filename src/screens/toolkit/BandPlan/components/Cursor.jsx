@@ -57,7 +57,7 @@ export function Cursor ({ scale, width, tuner, view }) {
   const position = useAnimatedStyle(() => ({
     opacity: cursorMHz.value >= scale.lowMHz && cursorMHz.value <= scale.highMHz ? 1 : 0,
     transform: [{ translateX: fractionOf(scale, cursorMHz.value) * width }]
-  }), [scale, width])
+  }))
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
@@ -76,6 +76,6 @@ const stylesFor = ({ colors, fontScale }) => ({
   surface: { position: 'absolute', top: 0, bottom: 0, left: -REACH, right: -REACH },
   slider: { flex: 1 },
   cursor: { position: 'absolute', top: 12 * fontScale, bottom: labelsHeight(fontScale) + 2, left: REACH - KNOB_WIDTH / 2, width: KNOB_WIDTH, alignItems: 'center' },
-  needle: { flex: 1, width: 4, borderLeftWidth: 1, borderRightWidth: 1, borderColor: colors.background, backgroundColor: colors.inverseSurface },
+  needle: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.inverseSurface, boxShadow: `0 0 2px ${colors.background}` },
   knob: { width: KNOB_WIDTH, height: KNOB_HEIGHT, alignItems: 'center', justifyContent: 'center', borderRadius: KNOB_HEIGHT / 2, backgroundColor: colors.inverseSurface }
 })

@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { MAX_CONTENT_WIDTH, TOUCH_TARGET, useStyles, useTheme } from '../../../../styles'
 import { customAt } from '../../../../tools/bands/plan'
 import { nextStep, nextStop } from '../../../../tools/bands/tuning'
@@ -22,6 +22,7 @@ export function Dial ({ tuner, scale, homeGrid, onType }) {
 
   return (
     <View style={styles.dial}>
+      <View style={styles.well} />
       <View style={styles.row}>
         <IconButton icon="minus" color="onAppBar" label="Tune down" onPress={move(nextStep, -1)} />
         <Touchable aria-label={`${digits} MHz. Type a frequency`} style={styles.display} onPress={onType}>
@@ -42,8 +43,9 @@ export function Dial ({ tuner, scale, homeGrid, onType }) {
   )
 }
 
-const stylesFor = ({ space, radius }) => ({
-  dial: { marginHorizontal: 8, marginBottom: space(1), borderRadius: radius, backgroundColor: '#00000038' },
+const stylesFor = ({ colors, space, radius }) => ({
+  dial: { marginHorizontal: 8, marginTop: 2, marginBottom: space(1) },
+  well: { ...StyleSheet.absoluteFill, borderRadius: radius, backgroundColor: colors.shadow, opacity: 0.22 },
   row: { flexDirection: 'row', alignItems: 'center' },
   display: { flex: 1, minHeight: 60, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8, paddingTop: 4 },
   digits: { lineHeight: 56 },

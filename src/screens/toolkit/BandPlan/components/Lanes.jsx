@@ -44,8 +44,11 @@ function Lane ({ name, children }) {
 
 // Longest first: a block shows the first that fits.
 function wordsFor (block) {
-  if (block.state !== 'locked') return [formatPower(block), ...block.unit === 'PEP' ? [formatPower(block).replace(' PEP', '')] : []]
-  return block.needs ? [CLASS_NAMES[block.needs], block.needs] : ['Closed']
+  if (block.state === 'locked') return block.needs ? [CLASS_NAMES[block.needs], block.needs] : ['Closed']
+  const power = formatPower(block)
+  const watts = power.replace(` ${block.unit}`, '')
+  if (block.ownWatts && block.ownWatts < block.maxWatts) return [`${block.ownWatts} → ${power}`, `${block.ownWatts} → ${watts}`, `${block.ownWatts} W`]
+  return [power, watts, block.state === 'added' ? 'New' : 'Yours']
 }
 
 export function PrivilegeLane ({ lane: { mode, blocks }, scale, width }) {
@@ -74,7 +77,7 @@ export function UseLane ({ band, scale, width }) {
   if (uses.length === 0) return null
   return (
     <Lane name={calling.length > 0 ? 'Common use  ◆ calling' : 'Common use'}>
-      {uses.map(use => <Block key={use.lowMHz} range={use} scale={scale} width={width} paint={PAINT.use} words={[use.use, ...use.short ? [use.short] : []]} />)}
+      {uses.map(use => <Block key={use.lowMHz} range={use} scale={scale} width={width} paint={PAINT.use} words={[use.use, use.short ?? use.use]} />)}
       {calling.map(({ mhz }) => <View key={mhz} style={[styles.pin, { left: fractionOf(scale, mhz) * width - PIN_SIZE / 2 }]} />)}
     </Lane>
   )

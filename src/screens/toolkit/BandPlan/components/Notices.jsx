@@ -28,5 +28,5 @@ function describePreview (band, { ownClass, shownClass, homeGrid }) {
 }
 
 export function PreviewNotice ({ band, view, onEnd }) {
-  return <Notice tone="caution" icon="eye-outline" action={{ label: 'End preview', onPress: onEnd }}>{describePreview(band, view)}</Notice>
+  return <Notice tone="caution" icon="eye-outline" action={{ label: 'End', 'aria-label': 'End preview', onPress: onEnd }}>{describePreview(band, view)}</Notice>
 }

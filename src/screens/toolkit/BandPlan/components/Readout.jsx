@@ -3,20 +3,23 @@ import { View } from 'react-native'
 import { useStyles } from '../../../../styles'
 import { readoutAt, ruleOf } from '../../../../tools/bands/plan'
 import { formatPower } from '../../../../tools/bands/privileges'
-import { Chip, Icon, Inline, Notice, Panel, Stack, Tag, Text } from '../../../../ui'
+import { Icon, Inline, Notice, Panel, Stack, Tag, Text } from '../../../../ui'
+import { TapTarget } from '../../../../ui/radio/TapTarget'
 import { verdictLook } from '../../../../ui/radio/verdictLook'
 import { useTuning } from '../useTuner'
 import { LANE_NAMES, STATE_ICONS, verdictWords } from '../wording'
+
+const IMAGE_NOTE = { text: 'Image, such as SSTV, is allowed here like phone.', cite: '97.305(c)' }
 
 function lookOf ({ state, verdict }) {
   if (state === 'added') return { tone: 'caution', icon: STATE_ICONS.added }
   return verdict.status === 'noClass' ? { tone: 'closed', icon: STATE_ICONS.locked } : verdictLook(verdict)
 }
 
-function ModeRow ({ row, imageToo, view }) {
+function ModeRow ({ row, view }) {
   const styles = useStyles(stylesFor)
   const { lane, sentAs, verdict } = row
-  const name = lane === 'phone' && imageToo ? 'Phone, image' : LANE_NAMES[lane]
+  const name = LANE_NAMES[lane]
   const words = verdictWords(row, view)
   const power = verdict.usable && formatPower(verdict)
   return (
@@ -48,10 +51,15 @@ export function Readout ({ tuner, view }) {
   const { rows, imageToo, conditions, cites } = readoutAt(mhz, view, mode)
   return (
     <Stack padded>
-      <Panel>{rows.map(row => <ModeRow key={row.lane} row={row} imageToo={imageToo} view={view} />)}</Panel>
+      <Panel>{rows.map(row => <ModeRow key={row.lane} row={row} view={view} />)}</Panel>
+      {imageToo && <Condition condition={IMAGE_NOTE} />}
       {conditions.map(condition => <Condition key={condition.text} condition={condition} />)}
-      <Inline style={styles.cites}>
-        {cites.map(cite => <Chip key={cite} role="button" label={`§${cite}`} onPress={() => navigation.navigate('RuleSection', ruleOf(cite))} />)}
+      <Inline gap={1.5} style={styles.cites}>
+        {cites.map(cite => (
+          <TapTarget key={cite} label={`Read rule ${cite}`} onPress={() => navigation.navigate('RuleSection', ruleOf(cite))}>
+            <Text variant="bodySmall" color="primary" style={styles.link}>{`§${cite}`}</Text>
+          </TapTarget>
+        ))}
       </Inline>
     </Stack>
   )
@@ -60,6 +68,7 @@ export function Readout ({ tuner, view }) {
 const stylesFor = ({ space }) => ({
   detail: { paddingTop: space(0.25) },
   cites: { rowGap: 0 },
+  link: { textDecorationLine: 'underline' },
   condition: { flexDirection: 'row', gap: space(1) },
   conditionText: { flex: 1 }
 })

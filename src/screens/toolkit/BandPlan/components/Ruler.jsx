@@ -9,6 +9,7 @@ const RULER_HEIGHT = 26
 const DIGIT_WIDTH = 7.9
 const LABEL_HEIGHT = 18
 const LABEL_ROWS = 2
+const FEW_EDGES = 4
 
 // The room under the ruler's marks, which the cursor's knob stays above.
 export const labelsHeight = fontScale => LABEL_ROWS * LABEL_HEIGHT * fontScale
@@ -17,23 +18,34 @@ export function Ruler ({ edges, scale, width }) {
   const styles = useStyles(stylesFor)
   const { colors, fontScale } = useTheme()
   const rowHeight = LABEL_HEIGHT * fontScale
-  const labels = staggerLabels(
-    edges.map(mhz => ({ text: formatEdge(mhz), center: fractionOf(scale, mhz) * width, width: formatEdge(mhz).length * DIGIT_WIDTH * fontScale })),
-    { width, rows: LABEL_ROWS, overhang: 18, gap: 6 }
-  )
-  const line = (x, from, to) => `M${Math.min(width - 0.5, Math.max(0.5, x))} ${from}V${to}`
-  const marks = rulerMarks(scale).map(({ at, major }) => line(at * width, major ? 7 : 10, major ? 19 : 16))
-  const leaders = labels.map(({ center, row }) => line(center, 4, RULER_HEIGHT + row * rowHeight))
+  const xOf = mhz => Math.min(width - 0.5, Math.max(0.5, fractionOf(scale, mhz) * width))
+  const label = (mhz, isEdge) => {
+    const text = formatEdge(mhz)
+    return { text, isEdge, center: xOf(mhz), width: text.length * DIGIT_WIDTH * fontScale, rows: isEdge ? LABEL_ROWS : 1 }
+  }
+
+  const marks = rulerMarks(scale)
+  const endsFirst = [edges[0], edges[edges.length - 1], ...edges.slice(1, -1)]
+  // Round frequencies fill in only where edges are too few to read the scale by.
+  const fillers = edges.length <= FEW_EDGES ? marks.filter(({ mhz, major }) => major && !edges.includes(mhz)) : []
+  const labels = staggerLabels([...endsFirst.map(mhz => label(mhz, true)), ...fillers.map(({ mhz }) => label(mhz, false))], { width, overhang: 18, gap: 8 })
+  const ticks = marks.map(({ mhz, major }) => `M${xOf(mhz)} ${major ? '7V19' : '10V16'}`)
+  const leaders = labels.filter(({ isEdge }) => isEdge).map(({ center, row }) => `M${center} 4V${RULER_HEIGHT + row * rowHeight}`)
 
   return (
     <View>
       <Svg width={width} height={RULER_HEIGHT + labelsHeight(fontScale)}>
-        <Path d={marks.join('')} stroke={colors.outline} strokeOpacity={0.7} />
+        <Path d={ticks.join('')} stroke={colors.outline} strokeOpacity={0.7} />
         <Path d={leaders.join('')} stroke={colors.onSurface} />
       </Svg>
-      {labels.map(({ text, left, row }) => <Text key={text} variant="monoSmall" style={[styles.label, { left, top: RULER_HEIGHT + row * rowHeight }]}>{text}</Text>)}
+      {labels.map(({ text, isEdge, left, row }) => (
+        <Text key={text} variant="monoSmall" muted={!isEdge} style={[styles.label, isEdge && styles.edge, { left, top: RULER_HEIGHT + row * rowHeight }]}>{text}</Text>
+      ))}
     </View>
   )
 }
 
-const stylesFor = ({ colors }) => ({ label: { position: 'absolute', backgroundColor: colors.background } })
+const stylesFor = ({ colors, fonts }) => ({
+  label: { position: 'absolute', backgroundColor: colors.background },
+  edge: { fontFamily: fonts.monoBold.fontFamily }
+})

@@ -13,7 +13,7 @@ export function PathFigures ({ path, distanceUnit }) {
         {bearing !== null && <Fact variant="headlineMedium" label="From true north" value={`${bearing}° ${compassPoint(bearing)}`} />}
       </Inline>
       <Text variant="bodyMedium" muted>
-        {bearing === null ? noBearing : `Long path ${formatDistance(longPathKm, distanceUnit)} at ${longPathBearing}°. They point back at ${returnBearing}°.`}
+        {bearing === null ? noBearing : `Long path ${formatDistance(longPathKm, distanceUnit)} at ${longPathBearing}°\nBearing back ${returnBearing}°`}
       </Text>
     </Panel>
   )
