@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { Button, Section, Text } from '../../../../ui'
+import { Button, Section, Text } from '../../../ui'
 
 export function BackupSection () {
   const navigation = useNavigation()
