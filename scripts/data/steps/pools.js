@@ -2,8 +2,7 @@ import fs from 'node:fs'
 import { POOLS } from '../../../src/tools/classes.js'
 import { pdfLines } from '../pools/pdfLines.js'
 import { readPool } from '../pools/readPool.js'
-
-const pngSize = bytes => ({ width: bytes.readUInt32BE(16), height: bytes.readUInt32BE(20) })
+import { trimFigure } from '../pools/trimFigure.js'
 
 // The index holds only what the hub needs to choose an edition; questions and figures load when asked for.
 function writeEditions (editions, write) {
@@ -14,10 +13,10 @@ function writeEditions (editions, write) {
     const file = `${isFirstOfPool ? about.pool : about.id}.json`
     write(file, { ...about, ...content })
     index.push(`  { ...${JSON.stringify(about)}, load: () => require('./${file}') }`)
-    for (const { id, bytes } of figures) {
+    for (const { id, bytes, width, height } of figures) {
       const figureFile = `figures/${about.id}_${id}.png`.toLowerCase().replace(/-/g, '_')
       write(figureFile, bytes)
-      figureIndex.push(`  '${about.id}/${id}': { ...${JSON.stringify(pngSize(bytes))}, source: require('./${figureFile}') }`)
+      figureIndex.push(`  '${about.id}/${id}': { width: ${width}, height: ${height}, source: require('./${figureFile}') }`)
     }
   }
   write('index.js', `export const EDITIONS = [\n${index.join(',\n')}\n]\n`)
@@ -31,7 +30,7 @@ export async function build ({ manifest, read, write }) {
     const content = readPool(pool, await pdfLines(await read(entry)))
     const unillustrated = content.questions.find(({ diagramId }) => diagramId && !entry.figures.some(({ id }) => id === diagramId))
     if (unillustrated) throw new Error(`${unillustrated.id} needs figure ${unillustrated.diagramId}, which the manifest lacks`)
-    const figures = await Promise.all(entry.figures.map(async figure => ({ id: figure.id, bytes: await read(figure) })))
+    const figures = await Promise.all(entry.figures.map(async figure => ({ id: figure.id, ...trimFigure(await read(figure)) })))
     editions.push({ about: { id: `${pool}${validFrom.slice(0, 4)}`, pool, official: true, validFrom, validTo, errata }, content, figures })
   }
   writeEditions(editions, write)

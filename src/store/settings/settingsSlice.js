@@ -16,6 +16,7 @@ export const DEFAULT_SETTINGS = {
   morseCharWpm: 20,
   morseEffWpm: 10,
   toneHz: 600,
+  morseLesson: 1,
   worldwideService: 'none',
   credentialsRef: null,
   distanceUnit: 'mi',

@@ -1,20 +1,34 @@
+import { useRef } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useStyles } from '../../styles'
 import { Text } from '../display/Text'
 import { Chip } from './Chip'
 
+const ROOM_BEFORE_CHOSEN = 110
+
 // One of [{ value, label }]. With `scroll`, the chips stay on one line and the label is only spoken.
 export function ChoiceChips ({ label, options, value, onChange, error, scroll, hideLabel = scroll }) {
   const styles = useStyles(stylesFor)
+  const strip = useRef(null)
+  const bringIntoView = ({ nativeEvent }) => strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - ROOM_BEFORE_CHOSEN) })
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrapped]}>
-      {options.map(option => <Chip key={option.value} role="radio" label={option.label} selected={option.value === value} onPress={() => onChange(option.value)} />)}
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          selected={option.value === value}
+          onLayout={scroll && (event => option.value === value && bringIntoView(event))}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   )
   return (
     <View>
       {!hideLabel && <Text variant="labelLarge" muted>{label}</Text>}
-      {scroll ? <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">{chips}</ScrollView> : chips}
+      {scroll ? <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">{chips}</ScrollView> : chips}
       {Boolean(error) && <Text role="alert" variant="bodySmall" color="error">{error}</Text>}
     </View>
   )

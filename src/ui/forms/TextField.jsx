@@ -27,7 +27,7 @@ export function TextField ({ label, hideLabel, value, onChange, onBlur, error, h
           onFocus={() => setIsFocused(true)}
           onBlur={blur}
           multiline={multiline}
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.onSurfaceVariant}
           keyboardAppearance={dark ? 'dark' : 'light'}
           style={[styles.input, mono && styles.mono, multiline && styles.multiline]}
           {...props}

@@ -1,19 +1,24 @@
-import { useState } from 'react'
+import { useEffect, useImperativeHandle, useRef, useState } from 'react'
 import { View } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useStyles } from '../../styles'
 import { useContentInsets } from './useContentInsets'
 
 // Scrolls, keeps the focused field above the keyboard and keeps taps. `footer` holds the main action.
-// `flush` drops the padding, for <Row>s that run from edge to edge.
-export function Screen ({ children, footer, flush, scrollRef, ...props }) {
+// `flush` drops the padding, for <Row>s that run from edge to edge. It goes back to the top when `resetKey` changes.
+export function Screen ({ children, footer, flush, resetKey, scrollRef, ...props }) {
   const styles = useStyles(stylesFor)
   const insets = useContentInsets()
   const [footerHeight, setFooterHeight] = useState(0)
+  const scroller = useRef(null)
+  useImperativeHandle(scrollRef, () => scroller.current)
+  useEffect(() => {
+    if (resetKey !== undefined) scroller.current.scrollTo({ y: 0, animated: false })
+  }, [resetKey])
   return (
     <View style={styles.screen}>
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        ref={scroller}
         style={styles.screen}
         tabIndex={0}
         bottomOffset={footerHeight + 32}

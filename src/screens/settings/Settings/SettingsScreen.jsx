@@ -2,7 +2,7 @@ import { useDispatch, useSelector } from 'react-redux'
 import { saveSettings, selectSettings } from '../../../store/settings'
 import { CLASS_NAMES, nextClassUp, POOLS } from '../../../tools/classes'
 import { checkMorseSpeeds, morseFields } from '../../../tools/morse/settings'
-import { ChoiceChips, FormScreen, NumberField, Section, useForm } from '../../../ui'
+import { Button, ChoiceChips, FormScreen, NumberField, Section, useForm } from '../../../ui'
 import { BackupSection } from '../Backup/BackupSection'
 import { DisplaySection } from './components/DisplaySection'
 import { LiveDataSection } from './components/LiveDataSection'
@@ -11,7 +11,7 @@ import { stationFields } from './stationForm'
 
 const POOL_OPTIONS = POOLS.map(value => ({ value, label: CLASS_NAMES[value] }))
 
-export default function SettingsScreen () {
+export default function SettingsScreen ({ navigation }) {
   const dispatch = useDispatch()
   const settings = useSelector(selectSettings)
   const form = useForm({ ...stationFields(settings), ...morseFields(settings), pickedPool: { initial: '' } }, { check: checkMorseSpeeds })
@@ -39,6 +39,7 @@ export default function SettingsScreen () {
       <DisplaySection />
       <LiveDataSection />
       <BackupSection />
+      <Button kind="text" icon="information-outline" label="About and credits" onPress={() => navigation.navigate('About')} />
     </FormScreen>
   )
 }

@@ -91,3 +91,9 @@ test('a new class moves the pool up, unless one is picked', async () => {
   await press('Save')
   expect(selectActivePool(app.store.getState())).toBe('E')
 })
+
+test('About credits the sources and says what is model-written', async () => {
+  await startApp({ route: 'Settings' })
+  await press('About and credits')
+  for (const credit of [/NCVEC Question Pool Committee/, /hearham\.com/, /N0NBH/, /W4GGJ/, /^Model-written/]) expect(screen.getByText(credit)).toBeOnTheScreen()
+})

@@ -13,15 +13,15 @@ export default studyScreen(function QuestionScreen ({ route, navigation }) {
   const question = questionsById.get(id)
   const { attempts, correct } = standingOf(useProgress(), question)
 
-  function stepButton (step, label, icon) {
+  function stepButton (step, label) {
     const other = questions[questions.indexOf(question) + step]
-    return <Button grow kind="outlined" icon={icon} label={other?.id ?? label} aria-label={label} disabled={!other} onPress={() => navigation.setParams({ id: other.id })} />
+    return <Button grow kind="outlined" label={label} disabled={!other} onPress={() => navigation.setParams({ id: other.id })} />
   }
 
   // One opened from a round or an exam belongs to that list, not to the pool's order.
-  const footer = !order && <Inline>{stepButton(-1, 'Previous', 'chevron-left')}{stepButton(1, 'Next', 'chevron-right')}</Inline>
+  const footer = !order && <Inline>{stepButton(-1, 'Previous')}{stepButton(1, 'Next')}</Inline>
   return (
-    <Screen key={id} footer={footer}>
+    <Screen resetKey={id} footer={footer}>
       <QuestionCaption question={question} position={attempts ? `${correct} of ${formatCount(attempts, 'try', 'tries')} right` : 'Not tried yet'} />
       <QuestionStem question={question} />
       <Choices isRevealed question={question} order={order} picked={picked} />

@@ -21,22 +21,17 @@ export default studyScreen(function RoundScreen ({ route }) {
   const { turns, length, turn: { question, order, picked, correct } } = round
   const isAnswered = correct !== undefined
 
-  function advance () {
-    round.advance()
-    scroll.toTop()
-  }
-
   const footer = isAnswered
     ? (
         <View style={styles.verdict}>
           <Verdict picked={picked} correct={correct} />
-          <Button grow label={turns.length < length ? 'Next' : 'Finish'} onPress={advance} />
+          <Button grow label={turns.length < length ? 'Next' : 'Finish'} onPress={round.advance} />
         </View>
       )
     : <Button kind="outlined" label="I don’t know" style={styles.skip} onPress={() => round.answer(null)} />
 
   return (
-    <Screen footer={footer} {...scroll.screenProps}>
+    <Screen resetKey={turns.length} footer={footer} {...scroll.screenProps}>
       <View aria-hidden style={styles.steps}>
         {Array.from({ length }, (_, index) => <View key={index} style={[styles.step, styles[stepLook(turns[index])]]} />)}
       </View>

@@ -23,21 +23,15 @@ export default function StudyHubScreen () {
 
   return (
     <Screen flush>
-      <Stack padded>
+      <Stack padded gap={0.5}>
         <ChoiceChips hideLabel label="Pool" options={POOL_OPTIONS} value={edition.pool} onChange={activePool => tryTo(() => dispatch(saveSettings({ activePool })))} />
+        {edition.official && <Text variant="bodySmall" muted>{editionYears(edition)} pool: {formatDay(edition.validFrom)} to {formatDay(edition.validTo)}</Text>}
         {warning && <Notice tone="caution">{warning}</Notice>}
       </Stack>
       <StudyScope edition={edition}>
         <Coaching now={now} examDay={examDay} />
         <StudyMenu now={now} />
       </StudyScope>
-      {edition.official && (
-        <Stack padded>
-          <Text variant="bodySmall" muted>
-            {`NCVEC ${CLASS_NAMES[edition.pool]} pool ${editionYears(edition)}, in force ${formatDay(edition.validFrom)} to ${formatDay(edition.validTo)}, with errata to ${formatDay(edition.errata)}.`}
-          </Text>
-        </Stack>
-      )}
     </Screen>
   )
 }

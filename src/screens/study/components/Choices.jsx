@@ -6,7 +6,7 @@ const LETTERS = 'ABCD'
 const POOL_ORDER = [0, 1, 2, 3]
 const MARKS = {
   open: { ink: 'onSurface' },
-  picked: { ink: 'onPrimaryContainer' },
+  picked: { ink: 'onPrimaryContainer', icon: 'radiobox-marked' },
   passed: { ink: 'onSurfaceVariant' },
   right: { ink: 'onAllowedContainer', icon: 'check-circle', words: 'Correct answer' },
   wrong: { ink: 'onErrorContainer', icon: 'close-circle', words: 'Your answer, wrong' }
@@ -38,7 +38,6 @@ export function Choices ({ question, order = POOL_ORDER, picked = null, isReveal
               {icon ? <Icon name={icon} color={ink} /> : <Text variant="monoBold" color={mark === 'open' ? 'primary' : ink}>{LETTERS[position]}</Text>}
             </View>
             <Text color={ink} style={styles.text}>{text}</Text>
-            {mark === 'picked' && <Icon name="radiobox-marked" color="primary" />}
           </Box>
         )
       })}

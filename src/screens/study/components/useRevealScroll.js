@@ -12,7 +12,6 @@ export function useRevealScroll () {
     reveal ({ nativeEvent: { layout: { y, height } } }) {
       const hidden = y + height + MARGIN - layout.current.height
       if (hidden > 0) scrollRef.current?.scrollTo({ y: Math.min(hidden, layout.current.choicesTop - MARGIN) })
-    },
-    toTop: () => scrollRef.current?.scrollTo({ y: 0, animated: false })
+    }
   }
 }

@@ -22,7 +22,7 @@ export default function MorseScreen () {
   const dispatch = useDispatch()
   const { tryTo } = useFeedback()
   const settings = useSelector(selectSettings)
-  const { callsign, homeGrid, morseLesson: lesson = 1 } = settings
+  const { callsign, homeGrid, morseLesson: lesson } = settings
   const [mode, setMode] = useState('characters')
   const [usesAllCharacters, setUsesAllCharacters] = useState(false)
   const sound = useForm(morseFields(settings), { check: checkMorseSpeeds, live: true })

@@ -33,8 +33,9 @@ export function Results ({ exam }) {
         </Inline>
         <Meter parts={[{ fraction: exam.score / total, color }]} />
         <Text variant="bodyMedium" muted>
-          {formatPercent(exam.score / total)} right. A pass is {passMark}{passed ? '' : `, so you were ${formatCount(passMark - exam.score, 'answer')} short`}. {formatLocalTime(exam.startedAt)}.
+          {formatPercent(exam.score / total)} right. A pass is {passMark}{passed ? '' : `, so you were ${formatCount(passMark - exam.score, 'answer')} short`}.
         </Text>
+        <Text variant="bodySmall" muted>{formatLocalTime(exam.startedAt)}</Text>
       </Panel>
       {passed && <UpgradeGains toClass={exam.pool} />}
       {wrong.length > 0 && <Button icon="backup-restore" label="Review what you missed" onPress={() => navigation.navigate('Missed')} />}

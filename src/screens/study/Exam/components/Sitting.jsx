@@ -28,13 +28,15 @@ export function Sitting ({ exam }) {
   }
 
   async function submit () {
-    const warning = { title: `Submit with ${formatCount(blanks, 'question')} blank?`, message: 'A blank counts as wrong, and a guess costs nothing.', cancelLabel: 'Keep going', confirmLabel: 'Submit anyway' }
-    if (blanks === 0 || await confirm(warning)) await tryTo(() => dispatch(finishExam(edition, exam.id)))
+    const warning = blanks > 0
+      ? { title: `Submit with ${formatCount(blanks, 'question')} blank?`, message: 'A blank counts as wrong, and a guess costs nothing.', confirmLabel: 'Submit anyway' }
+      : { title: 'Submit for grading?', confirmLabel: 'Submit', kind: 'filled' }
+    if (await confirm({ ...warning, cancelLabel: 'Keep going' })) await tryTo(() => dispatch(finishExam(edition, exam.id)))
   }
 
   if (showsGrid) {
     return (
-      <Screen key="grid" footer={<Button label="Submit exam" onPress={submit} />}>
+      <Screen resetKey="grid" footer={<Button label="Submit exam" onPress={submit} />}>
         <Countdown exam={exam} />
         <QuestionGrid items={items} onOpen={show} />
       </Screen>
@@ -44,12 +46,12 @@ export function Sitting ({ exam }) {
   const { slot, question, order, answer, isFlagged } = items[place]
   const footer = (
     <Inline>
-      <Button kind="outlined" label="Previous" disabled={place === 0} onPress={() => show(place - 1)} />
+      <Button grow kind="outlined" label="Previous" disabled={place === 0} onPress={() => show(place - 1)} />
       {place < items.length - 1 ? <Button grow label="Next" onPress={() => show(place + 1)} /> : <Button grow label="Check and submit" onPress={() => setShowsGrid(true)} />}
     </Inline>
   )
   return (
-    <Screen key={slot} footer={footer}>
+    <Screen resetKey={slot} footer={footer}>
       <Meter thickness={6} parts={[{ fraction: 1 - blanks / items.length }]} />
       <Inline spread style={{ marginVertical: -8 }}>
         <Countdown exam={exam} />

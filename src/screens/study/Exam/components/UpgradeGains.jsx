@@ -10,7 +10,7 @@ export function UpgradeGains ({ toClass }) {
   const gains = upgradeGains(useSelector(selectLicenseClass), toClass)
   if (gains.length === 0) return null
   return (
-    <Panel gap={1}>
+    <Panel>
       <Section title={`What ${CLASS_NAMES[toClass]} would add`}>
         {gains.map(gain => <Text key={gain} variant="bodyMedium">+ {gain}</Text>)}
       </Section>

@@ -61,7 +61,7 @@ export function Deck ({ filter, onRestart }) {
     : <Button label="Show answer" onPress={reveal} />
 
   return (
-    <Screen key={question.id} footer={footer}>
+    <Screen resetKey={question.id} footer={footer}>
       <QuestionCaption question={question} position={`${attempts.length + 1} of ${cards.length}`} />
       <SwipeCard isRevealed={isRevealed} onReveal={reveal} onMark={mark}>
         <QuestionStem question={question} />

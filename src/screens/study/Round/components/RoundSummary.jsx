@@ -20,7 +20,7 @@ export function RoundSummary ({ round: { turns, restart }, missed }) {
 
   const footer = (
     <Inline>
-      <Button kind="outlined" label="Done" onPress={navigation.goBack} />
+      <Button grow kind="outlined" label="Done" onPress={navigation.goBack} />
       {(!missed || stillMissed > 0) && <Button grow label="Another round" onPress={restart} />}
     </Inline>
   )

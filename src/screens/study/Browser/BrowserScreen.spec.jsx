@@ -1,0 +1,49 @@
+import { press, screen, startApp, type } from '../../../../test/app'
+import { describeWithOfficialData } from '../../../../test/sharedFiles'
+import { poolIn } from '../../../../test/study/helpers'
+
+const search = text => type('Search by ID or word', text)
+
+test('a group leads to a question with its answer marked, which can be bookmarked', async () => {
+  const app = await startApp({ route: 'Browser' })
+  const question = poolIn(app.store).questionsById.get('T1A01')
+  await press('T1A')
+  await press(/^T1A01/)
+  expect(screen.getByLabelText(`Correct answer: ${question.choices[question.correctIndex]}`)).toBeOnTheScreen()
+  await press('Bookmark')
+  await press('Next')
+  expect(screen.queryByText(question.text)).toBeNull()
+
+  await app.restart({ route: 'Browser' })
+  await press('Bookmarked', 'checkbox')
+  expect(screen.getByText('1 question')).toBeOnTheScreen()
+  expect(screen.getByText(question.text)).toBeOnTheScreen()
+})
+
+test('search takes an ID in any case and marks it, and says when nothing matches', async () => {
+  await startApp({ route: 'Browser' })
+  await search(' t5a01 ')
+  expect(await screen.findByTestId('search-hit')).toHaveTextContent('T5A01')
+  await search('(.*zzz')
+  expect(await screen.findByText('No question matches')).toBeOnTheScreen()
+})
+
+describeWithOfficialData('on the official pool', () => {
+  test('search shows a hit in a choice or an explanation', async () => {
+    await startApp({ route: 'Browser' })
+    await search('homeland')
+    expect(await screen.findByText(/^Wrong choice: Homeland Security/)).toBeOnTheScreen()
+    await search('T6C02 zigzag')
+    expect(await screen.findByText(/^Explanation: .*zigzag/)).toBeOnTheScreen()
+  })
+
+  test.each([
+    ['T1A01', '§ 97.1', 'RuleSection'],
+    ['T5D01', /calculator$/, 'Calculator'],
+    ['T2A02', '146.520 MHz', 'BandPlan']
+  ])('%s links through %s to %s', async (id, link, route) => {
+    const app = await startApp({ route: 'Question', params: { id } })
+    await press(link)
+    expect(app.currentRoute().name).toBe(route)
+  })
+})

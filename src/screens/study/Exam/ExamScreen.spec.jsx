@@ -1,0 +1,120 @@
+import { act, choose, press, screen, startApp } from '../../../../test/app'
+import { disk } from '../../../../test/fakes/asyncStorage'
+import { attemptsIn, editionOf, examsIn, poolIn, setClock, wrongIndex } from '../../../../test/study/helpers'
+import { answerExamQuestion, explanationOf, finishExam, startExam } from '../../../store/study'
+
+const HOUR = 3600000
+const questionAt = (store, slot) => poolIn(store).questionsById.get(examsIn(store)[0].questionIds[slot])
+
+const examWith = rightAnswers => async store => {
+  const exam = await store.dispatch(startExam(editionOf(store), { isTimed: true }))
+  for (const slot of exam.questionIds.keys()) {
+    const question = questionAt(store, slot)
+    await store.dispatch(answerExamQuestion(editionOf(store), exam.id, slot, slot < rightAnswers ? question.correctIndex : wrongIndex(question)))
+  }
+}
+
+async function submitOpenExam () {
+  await press('Resume exam')
+  await press('All questions')
+  await press('Submit exam')
+  await press('Submit')
+}
+
+afterEach(() => jest.restoreAllMocks())
+
+test('acceptance 2: at zero the exam expires, shows its score and puts wrong answers in Missed', async () => {
+  const app = await startApp({ route: 'Exams' })
+  await press('Start exam')
+  const [first, second] = [0, 1].map(slot => questionAt(app.store, slot))
+  await choose(first.choices[first.correctIndex])
+  await press('Next')
+  await choose(second.choices[wrongIndex(second)])
+
+  setClock(Date.now() + HOUR)
+  expect(await screen.findByText(/Time ran out/)).toBeOnTheScreen()
+  expect(screen.getByText('1 of 35')).toBeOnTheScreen()
+  expect(examsIn(app.store)[0].state).toBe('expired')
+  await press('Review what you missed')
+  expect(await screen.findByText('34 missed questions')).toBeOnTheScreen()
+  expect(screen.getByText(second.id)).toBeOnTheScreen()
+  expect(screen.queryByText(first.id)).toBeNull()
+})
+
+test.each([['T', 26, 35, 'Pass'], ['T', 25, 35, 'Fail'], ['E', 37, 50, 'Pass'], ['E', 36, 50, 'Fail']])(
+  'acceptance 3: in pool %s, %d of %d is a %s', async (activePool, right, total, verdict) => {
+    await startApp({ settings: { activePool }, before: examWith(right), route: 'Exams' })
+    await submitOpenExam()
+    expect(await screen.findByRole('heading', { name: verdict })).toBeOnTheScreen()
+    expect(screen.getByText(`${right} of ${total}`)).toBeOnTheScreen()
+  }
+)
+
+test('a killed app resumes with every answer and flag, and the clock has run on', async () => {
+  let app = await startApp({ route: 'Exams' })
+  await press('Start exam')
+  const question = questionAt(app.store, 0)
+  await choose(question.choices[2])
+  await press('Flag for later', 'checkbox')
+  expect(screen.queryByText(explanationOf(question)?.text ?? 'none')).toBeNull()
+
+  setClock(examsIn(app.store)[0].startedAt + HOUR / 2)
+  app = await app.restart({ route: 'Exams' })
+  await press('Resume exam')
+  expect(screen.getByText('Question 2 of 35')).toBeOnTheScreen()
+  expect(screen.getByText('30:00 left')).toBeOnTheScreen()
+  await press('All questions')
+  await press('Question 1, answered, flagged')
+  expect(screen.getByRole('radio', { name: question.choices[2] })).toBeChecked()
+  expect(attemptsIn(app.store)).toEqual([])
+})
+
+test('an exam that ran out while the app was closed is graded once, as of its deadline', async () => {
+  let app = await startApp({ before: examWith(30) })
+  const { id, startedAt } = examsIn(app.store)[0]
+  setClock(startedAt + 48 * HOUR)
+  app = await app.restart({ route: 'Exams' })
+  expect(await screen.findByText(/time ran out/)).toBeOnTheScreen()
+  await act(() => app.store.dispatch(finishExam(editionOf(app.store), id)))
+  app = await app.restart()
+  expect(attemptsIn(app.store).map(({ at }) => at)).toEqual(Array(35).fill(startedAt + HOUR))
+})
+
+test('an untimed exam never expires, warns about blanks and can be discarded', async () => {
+  const app = await startApp({ route: 'Exams' })
+  await choose('Untimed')
+  await press('Start exam')
+  setClock(Date.now() + 100 * HOUR)
+  await press('All questions')
+  await press('Submit exam')
+  expect(screen.getByText('Submit with 35 questions blank?')).toBeOnTheScreen()
+  await press('Keep going')
+  await press('Back')
+  await press('Discard it')
+  await press('Discard')
+  expect(examsIn(app.store)).toEqual([])
+})
+
+test('an answer that cannot be saved is not shown as chosen', async () => {
+  const app = await startApp({ route: 'Exams' })
+  await press('Start exam')
+  const choice = questionAt(app.store, 0).choices[0]
+  disk.beforeWrite = () => { throw new Error('disk full') }
+  await choose(choice)
+  expect(await screen.findByText(/Not saved/)).toBeOnTheScreen()
+  expect(screen.getByRole('radio', { name: choice })).not.toBeChecked()
+})
+
+test('a pass shows what the license would add, and a past exam reopens', async () => {
+  const app = await startApp({ settings: { licenseClass: 'T' }, before: examWith(34), route: 'Exams' })
+  await submitOpenExam()
+  await press('Back')
+  await press(/34 of 35/)
+  expect(screen.getByText('What General would add')).toBeOnTheScreen()
+  const missed = questionAt(app.store, 34)
+  await press(new RegExp(missed.id))
+  expect(screen.getByLabelText(`Your answer, wrong: ${missed.choices[wrongIndex(missed)]}`)).toBeOnTheScreen()
+  await press('Back')
+  await press('See it on the band plan')
+  expect(app.currentRoute()).toMatchObject({ name: 'BandPlan', params: { previewClass: 'G' } })
+})
