@@ -13,22 +13,12 @@ const CAUSES = {
 
 const causeOf = ({ failure, source }) => [CAUSES[failure?.kind]?.(source), failure?.detail].filter(Boolean).join(' ')
 
-function SavedDataBanner ({ live }) {
-  const cause = causeOf(live)
-  return (
-    <Stack gap={0.5}>
-      <Notice tone="caution" icon="cloud-off-outline">Offline – showing saved data</Notice>
-      {cause !== '' && <Text variant="bodySmall" muted>{cause}</Text>}
-    </Stack>
-  )
-}
-
 function Stamp ({ live: { payload, fetchedAt, credit, failure, isLoading, refresh } }) {
   if (!payload) return <Text variant="bodySmall" muted>{credit}</Text>
   return (
     <Inline spread style={STYLES.stamp}>
       <Stack gap={0} style={STYLES.words}>
-        <Text variant="bodySmall" muted>Last updated {formatLocalTime(fetchedAt)}</Text>
+        <Text variant="bodySmall" muted>Last updated {formatLocalTime(fetchedAt)} local</Text>
         <Text variant="bodySmall" muted>{credit}</Text>
       </Stack>
       <Button kind="text" icon="refresh" label={failure ? 'Retry' : 'Refresh'} busy={isLoading} onPress={refresh} />
@@ -42,16 +32,17 @@ function Stamp ({ live: { payload, fetchedAt, credit, failure, isLoading, refres
 export function LiveFrame ({ live, refusalAction, children }) {
   const { payload, failure, isLoading, refresh } = live
   const isRefused = failure?.kind === 'refused'
-  const hasFailed = Boolean(failure) && !isRefused && failure.kind !== 'canceled'
+  const showsSaved = Boolean(payload && failure) && failure.kind !== 'canceled'
+  const cause = causeOf(live)
   return (
     <Stack gap={1.5}>
       {isRefused && <Notice tone="bad" action={refusalAction}>Sign-in refused by lookup service</Notice>}
-      {isRefused && Boolean(failure.detail) && <Text variant="bodySmall" muted>{failure.detail}</Text>}
-      {payload && hasFailed && <SavedDataBanner live={live} />}
+      {showsSaved && <Notice tone="caution" icon="cloud-off-outline">Offline – showing saved data</Notice>}
+      {(isRefused || showsSaved) && cause !== '' && <Text variant="bodySmall" muted>{cause}</Text>}
       {payload && children?.(payload)}
       {!payload && isLoading && <Loading />}
       {!payload && !isLoading && !isRefused && (
-        <EmptyState icon="cloud-off-outline" title="No saved data yet – connect to load" message={causeOf(live)} action={{ label: 'Retry', onPress: refresh }} />
+        <EmptyState icon="cloud-off-outline" title="No saved data yet – connect to load" message={cause} action={{ label: 'Retry', onPress: refresh }} />
       )}
       <Stamp live={live} />
     </Stack>

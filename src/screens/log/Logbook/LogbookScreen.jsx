@@ -26,7 +26,7 @@ export default function LogbookScreen ({ navigation }) {
       <ListScreen
         data={found}
         renderItem={renderQso}
-        top={<Stack padded><SearchField label="Search by call" onSearch={setSearch} mono /></Stack>}
+        top={<Stack padded><SearchField label="Search by call" onSearch={setSearch} /></Stack>}
         header={<ExportBar summary={found.length === qsos.length ? total : `${formatNumber(found.length)} of ${total}`} isEmpty={qsos.length === 0} />}
         empty={empty}
         add={{ label: 'Add contact', onPress: () => navigation.navigate('QsoEditor') }}

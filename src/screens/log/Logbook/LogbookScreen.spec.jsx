@@ -86,7 +86,7 @@ test('a frequency outside the user\'s privileges is pointed out and can be logge
   const app = await openLog()
   await fillIn({ Frequency: '14,285' })
   await choose('SSB')
-  expect(screen.getByText(/Band: 20m/)).toBeOnTheScreen()
+  expect(screen.getByText('14.285 MHz is in the 20m band.')).toBeOnTheScreen()
   expect(screen.queryByText(/Outside your/)).toBeNull()
   await type('Frequency', '14.170')
   expect(screen.getByText(/Outside your General privileges: Needs Extra/)).toBeOnTheScreen()

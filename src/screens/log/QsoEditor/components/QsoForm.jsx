@@ -33,7 +33,7 @@ export function QsoForm ({ existing, draft }) {
     <FormScreen form={form} onSave={save} secondary={deletion}>
       <CallField autoFocus={!existing && !draft} {...form.field('call')} />
       <DateTimeField label="Date and time (UTC)" {...form.field('timeOnUtc')} />
-      <FrequencyField hint={freqMHz ? `Band: ${bandOf(freqMHz)} · ${formatMHz(freqMHz)} MHz` : 'The band follows the frequency.'} {...form.field('freqMHz')} />
+      <FrequencyField hint={freqMHz ? `${formatMHz(freqMHz)} MHz is in the ${bandOf(freqMHz)} band.` : 'The band follows the frequency.'} {...form.field('freqMHz')} />
       <Stack gap={0.5}>
         <CodeField label="Mode" {...form.field('mode')} />
         <ChoiceChips scroll label="Common modes" options={MODE_OPTIONS} value={mode} onChange={form.field('mode').onChange} />

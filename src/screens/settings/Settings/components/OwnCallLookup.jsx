@@ -32,7 +32,7 @@ function OwnRecord ({ call, onAccept }) {
 
 function Offer ({ station, onAccept }) {
   const { remark, ...changes } = settingsOffer(station, Date.now())
-  const offered = [CLASS_NAMES[changes.licenseClass], changes.homeGrid].filter(Boolean).join(' and ')
+  const offered = [changes.licenseClass === 'none' ? 'no class' : CLASS_NAMES[changes.licenseClass], changes.homeGrid].filter(Boolean).join(' and ')
   return (
     <>
       <Text variant="titleMedium">{[station.call, station.name, station.className].filter(Boolean).join(' · ')}</Text>
