@@ -1,6 +1,6 @@
 import { formatNumber, localDay } from '../format.js'
-import { isObject, isText, isTime, listOf, matching, shaped } from './checks.js'
-import { LONGEST_SET_ASIDE, portableRows } from './setAside.js'
+import { isObject, isTime, listOf } from './checks.js'
+import { isPortableRow, portableRows } from './setAside.js'
 import { badSettingsOf, carriedSettingsOf } from './settings.js'
 import { editionOf, isGraded, kindOf } from './tables.js'
 
@@ -13,7 +13,7 @@ const PARTS = {
   createdAt: isTime,
   settings: isObject,
   tables: tables => isObject(tables) && Object.values(tables).every(Array.isArray),
-  setAside: listOf(shaped({ key: matching(/^(records\/|persist:).{1,200}$/), text: text => isText(text) && text.length <= LONGEST_SET_ASIDE }))
+  setAside: listOf(isPortableRow)
 }
 
 // Gives a function that says what is wrong with each next record of a table, or null. Writing and reading share it.

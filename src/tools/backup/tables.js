@@ -10,7 +10,7 @@ const HIGHEST_MHZ = 1e7
 const isQuestionId = matching(/^[TGE]\d[A-Z]\d\d$/)
 const isChoice = wholeBetween(0, CHOICES - 1)
 const isOrder = order => listOf(isChoice)(order) && order.length === CHOICES && allDistinct(order)
-const isFrequency = between(0, HIGHEST_MHZ)
+const isFrequency = between(Number.MIN_VALUE, HIGHEST_MHZ)
 const anyText = orEmpty(isText)
 const anyNumber = orEmpty(between(-HIGHEST_MHZ, HIGHEST_MHZ))
 const anyFlag = orEmpty(isBoolean)

@@ -32,7 +32,7 @@ export default function BackupScreen ({ navigation }) {
 
   const backUp = buttonFor('backUp', async () => {
     const { unusable, ...file } = await dispatch(makeBackup(Date.now()))
-    await shareTextFile(file)
+    await shareTextFile(file).catch(error => Promise.reject(new Error(`No backup was saved: ${error.message}`)))
     if (unusable > 0) setNotice({ tone: 'caution', message: `The backup holds ${formatCount(unusable, 'damaged entry', 'damaged entries')} that a restore will set aside and not show.` })
   })
 

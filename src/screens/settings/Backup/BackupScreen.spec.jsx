@@ -1,0 +1,106 @@
+import { act, press, screen, startApp, waitFor } from '../../../../test/app'
+import { disk } from '../../../../test/fakes/asyncStorage'
+import { device } from '../../../../test/fakes/device'
+import { BACKUP_V1, editedBackup, installStoredV1 } from '../../../../test/fixtures'
+import { previewRestore, restoreBackup } from '../../../store/backup'
+import { EDITIONS, poolOf } from '../../../store/study'
+
+const shows = async text => expect(await screen.findByText(text)).toBeOnTheScreen()
+
+function pick (file) {
+  device.fileToPick = file
+  return press('Choose a backup file')
+}
+
+it('moves everything to a new phone, from Settings', async () => {
+  installStoredV1()
+  const old = await startApp({ route: 'Settings' })
+  await press('Back up or restore')
+  await press('Save a backup')
+  await waitFor(() => expect(device.shared).toMatchObject([{ name: expect.stringMatching(/^ham-toolkit-backup-\d{4}-\d\d-\d\d\.json$/) }]))
+
+  disk.reset()
+  const app = await old.restart({ settings: { homeGrid: 'EM10' }, route: 'Settings' })
+  await press('Back up or restore')
+  await pick(device.shared[0])
+  await shows('9 new')
+  await shows('Fills in callsign, license class, study pool, Morse trainer, distances, theme, exam date')
+  await press('Restore')
+  await shows('Backup restored')
+
+  await app.go('Settings')
+  expect(await screen.findByDisplayValue('KD2AAA')).toBeOnTheScreen()
+  expect(screen.getByDisplayValue('EM10')).toBeOnTheScreen()
+  await press('Back up or restore')
+  await pick(device.shared[0])
+  await shows('This phone already has everything in this backup.')
+  await shows('9 already here')
+  expect(screen.queryByRole('button', { name: 'Restore' })).toBeNull()
+})
+
+it('refuses a bad file by name, and writes nothing for it or for a cancelled preview', async () => {
+  await startApp({ route: 'Backup' })
+  disk.beforeWrite = jest.fn()
+  for (const [file, message] of [
+    [{ name: 'cut.json', text: BACKUP_V1.text.slice(0, 900) }, /^cut.json is damaged/],
+    [{ name: 'log.adi', text: '<EOH>' }, /^log.adi is not a Ham Radio Toolkit backup/],
+    [editedBackup(file => { file.version = 2 }), /^edited.json was made by a newer version/],
+    [{ ...BACKUP_V1, size: 51 * 1024 * 1024 }, /^backup-v1.json is larger than the 50 MB limit/]
+  ]) {
+    await pick(file)
+    await shows(message)
+  }
+  await pick(BACKUP_V1)
+  await press('Cancel')
+  await shows('Your data is only on this phone')
+  expect(disk.beforeWrite).not.toHaveBeenCalled()
+})
+
+it('tells of a failed restore and keeps the preview for another try', async () => {
+  await startApp({ route: 'Backup' })
+  await pick(BACKUP_V1)
+  disk.beforeWrite = () => { throw new Error('database or disk is full') }
+  await press('Restore')
+  await shows(/^Not saved/)
+  disk.beforeWrite = null
+  await press('Restore')
+  await shows('Backup restored')
+})
+
+it('shows the barest and oddest records that a restore accepts', async () => {
+  const edition = EDITIONS.find(({ pool }) => pool === 'T')
+  const questionId = poolOf(edition).questions[0].id
+  const stamps = id => ({ id, createdAt: '2027-01-01T00:00:00.000Z', updatedAt: '9999-01-01T00:00:00.000Z' })
+  const exam = { pool: 'E', questionIds: ['E9Z99', questionId], orders: [[0, 1, 2, 3], [3, 2, 1, 0]], answers: [null, 3], flagged: [-5], startedAt: 0, durationSec: null }
+  const file = editedBackup(contents => Object.assign(contents, {
+    settings: { callsign: '?', examDays: { T: '0001-01-01' } },
+    tables: {
+      [`attempts-${edition.id}`]: [0, 2e14, 5].map(at => ({ id: String(at), questionId, correct: false, source: 'exam', at })),
+      [`exams-${edition.id}`]: [{ ...stamps('open'), ...exam, state: 'inProgress', submittedAt: null, score: null }, { ...stamps('done'), ...exam, state: 'expired', submittedAt: 0, score: 2 }],
+      [`bookmarks-${edition.id}`]: [stamps('E9Z99')],
+      qsos: [{ ...stamps('qso'), call: '?', timeOnUtc: '0000-01-01T00:00:00.000Z', freqMHz: 1e-9, mode: 'constructor' }],
+      savedRepeaters: [
+        { ...stamps('bare'), call: '', outputMHz: 1e-9, mode: '' },
+        { ...stamps('odd'), call: '?', outputMHz: 146.94, offsetMHz: 1e7, mode: '?', lat: 1, toneHz: -1, dcs: '?', receiveDcs: '?', unreadTone: '', listings: [{}] }
+      ],
+      frequencyPlans: [{ ...stamps('plan'), name: ' ', entries: [{ id: 'entry', label: ' ', freqMHz: 1e-9, mode: 'constructor' }] }],
+      emergencyContacts: [{ ...stamps('contact'), name: ' ' }]
+    }
+  }))
+  const app = await startApp({
+    settings: { homeGrid: 'FN31PR' },
+    before: async store => store.dispatch(restoreBackup((await store.dispatch(previewRestore(file))).backup))
+  })
+
+  for (const [route, params] of [
+    ['Home', { screen: 'Log' }], ['QsoEditor', { id: 'qso' }], ['Settings'], ['Round'], ['Flashcards'], ['Browser'], ['Progress'], ['Missed'], ['ExamDate'],
+    ['Exams'], ['Exam', { id: 'open' }], ['Exam', { id: 'done' }], ['Repeaters'], ['SavedRepeaters'],
+    ...['bare', 'odd'].flatMap(id => [['Repeater', { savedId: id }], ['RepeaterEditor', { id }]]),
+    ['EmergencyHub'], ['FrequencyPlans'], ['FrequencyPlan', { id: 'plan' }], ['EmergencyContacts'], ['EmergencyContactEditor', { id: 'contact' }]
+  ]) {
+    await app.go(route, params)
+    await act(() => new Promise(resolve => setTimeout(resolve)))
+    expect([route, screen.queryByText('Something went wrong') !== null]).toEqual([route, false])
+    if (route !== 'Home') await app.back()
+  }
+})

@@ -1,0 +1,90 @@
+import fc from 'fast-check'
+import { interleave, planRestore } from './merge.js'
+import { settingsToFill } from './settings.js'
+
+const DEFAULTS = { callsign: null, licenseClass: 'none', activePool: null, examDays: {}, morseCharWpm: 20, morseEffWpm: 10 }
+const phone = tables => ({ settings: DEFAULTS, tables, setAside: [] })
+const plan = (mine, theirs) => planRestore(phone(mine), phone(theirs), DEFAULTS)
+const idsOf = records => records.map(({ id }) => id)
+const day = number => `2027-01-0${number}T00:00:00.000Z`
+
+function merged (mine, theirs) {
+  const tables = { ...mine }
+  for (const { table, put, remove = [] } of plan(mine, theirs).changes) {
+    const kept = (mine[table] ?? []).filter(({ id }) => !remove.includes(id))
+    tables[table] = [...new Map([...kept, ...put].map(record => [record.id, record])).values()]
+  }
+  return tables
+}
+
+it('counts what is new, newer and already here, and keeps the later edit', () => {
+  const mine = { qsos: [['older', 1], ['same', 2], ['later', 3], ['only mine', 1]].map(([id, edited]) => ({ id, updatedAt: day(edited), from: 'mine' })) }
+  const theirs = { qsos: ['new', 'later', 'same', 'older'].map(id => ({ id, updatedAt: day(2), from: 'theirs' })) }
+  expect(plan(mine, theirs).counts).toEqual([{ label: 'Log contacts', added: 1, newer: 1, kept: 2 }])
+  expect(merged(mine, theirs).qsos.map(({ id, from }) => `${id}: ${from}`)).toEqual(['older: theirs', 'same: mine', 'later: mine', 'only mine: mine', 'new: theirs'])
+})
+
+describe('attempts', () => {
+  // One history, with each attempt on either phone or on both.
+  const histories = fc.array(fc.record({ at: fc.nat(20), on: fc.constantFrom('mine', 'theirs', 'both') }), { maxLength: 30, size: 'max' })
+    .map(attempts => attempts.map((attempt, id) => ({ ...attempt, id: String(id) })))
+  const sidesOf = history => [history.filter(({ on }) => on !== 'theirs'), history.filter(({ on }) => on !== 'mine')]
+  const mergedAttempts = (mine, theirs) => merged({ 'attempts-T': mine }, { 'attempts-T': theirs })['attempts-T']
+
+  it('appear once each and keep the order of each side, whatever the clocks did', () => {
+    fc.assert(fc.property(histories, history => {
+      const [mine, theirs] = sidesOf(history)
+      const all = mergedAttempts(mine, theirs)
+      expect(sidesOf(all)).toEqual([mine, theirs])
+      expect(plan({ 'attempts-T': all }, { 'attempts-T': theirs }).changesNothing).toBe(true)
+    }), { numRuns: 500 })
+  })
+
+  it('come out in time order when both clocks ran forward', () => {
+    fc.assert(fc.property(histories, history => {
+      history.sort((a, b) => a.at - b.at)
+      expect(mergedAttempts(...sidesOf(history)).map(({ at }) => at)).toEqual(history.map(({ at }) => at))
+    }), { numRuns: 500 })
+  })
+
+  it('keep this phone’s order where the two disagree', () => {
+    fc.assert(fc.property(histories.chain(history => fc.tuple(fc.constant(history), fc.shuffledSubarray(history))), ([history, theirs]) => {
+      const [mine] = sidesOf(history)
+      const all = interleave(mine, theirs, 'at')
+      expect(all.filter(attempt => mine.includes(attempt))).toEqual(mine)
+      expect(idsOf(all).sort()).toEqual([...new Set(idsOf([...mine, ...theirs]))].sort())
+    }))
+  })
+
+  it('are rewritten only from the first that moves', () => {
+    const [a, b, c, d] = ['a', 'b', 'c', 'd'].map((id, at) => ({ id, at }))
+    expect(plan({ 'attempts-T': [a, b, d] }, { 'attempts-T': [a, c] }).changes).toEqual([{ table: 'attempts-T', remove: ['d'], put: [c, d] }])
+  })
+})
+
+describe('one exam on two phones', () => {
+  const sitting = (edited, score) => ({
+    'exams-T': [{ id: 'exam', questionIds: ['T1A01'], startedAt: 0, updatedAt: day(edited), state: score === undefined ? 'inProgress' : 'submitted', score }],
+    'attempts-T': score === undefined ? [] : [{ id: 'exam-0', at: edited, correct: score === 1 }]
+  })
+
+  it.each([
+    ['the later of two under way', sitting(1), sitting(2)],
+    ['the later of two gradings, with its answers', sitting(1, 0), sitting(2, 1)],
+    ['a grading over a later copy still under way', sitting(2), sitting(1, 1)]
+  ])('ends on both as %s', (_, loser, winner) => {
+    expect([merged(loser, winner), merged(winner, loser)]).toEqual([winner, winner])
+  })
+})
+
+it.each([
+  ['only what is unset', { callsign: 'W1AAA' }, { callsign: 'W2BBB', licenseClass: 'G', morseLesson: 4 }, { licenseClass: 'G', morseLesson: 4 }],
+  ['exam dates pool by pool, but not one that was removed', { examDays: { T: null, G: '2027-05-01' } }, { examDays: { T: '2027-01-01', G: '2027-01-02', E: '2027-01-03' } }, { examDays: { T: null, G: '2027-05-01', E: '2027-01-03' } }],
+  ['the pool under the same class', { licenseClass: 'T' }, { licenseClass: 'T', activePool: 'E' }, { activePool: 'E' }],
+  ['no pool from before an upgrade', { licenseClass: 'G' }, { licenseClass: 'none', activePool: 'T' }, {}],
+  ['no effective speed above the character speed', { morseCharWpm: 15 }, { morseCharWpm: 30, morseEffWpm: 25 }, {}]
+])('fills %s', (_, set, theirs, fill) => {
+  const here = { ...DEFAULTS, ...set }
+  expect(settingsToFill(here, theirs, DEFAULTS)).toEqual(fill)
+  expect(settingsToFill({ ...here, ...fill }, theirs, DEFAULTS)).toEqual({})
+})
