@@ -41,7 +41,7 @@ export function createCoach ({ questions, passMark, examAt = null, attempts = []
 
   function next (now, { group, exclude } = {}) {
     const { entries } = pool.groups.find(({ id }) => id === group) ?? pool
-    return chooser.choose(entries, studyDay(beliefs, now), daysLeft(now), exclude).id
+    return chooser.choose(entries, studyDay(beliefs, now), daysLeft(now), exclude)
   }
 
   // Worked out from the beliefs held at midnight, so that today's answers do not move it.

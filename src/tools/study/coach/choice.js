@@ -1,49 +1,34 @@
-import { knownChance, topicOdds } from './beliefs.js'
-import { CHOICE } from './fitted.js'
-import { afterPlannedShowing, recallOn, UNSEEN } from './memory.js'
+import { rankQuestions } from './ranking.js'
 
 // Ranking the pool is the costly step, and a few answers or minutes change it little.
-const RANKING_LASTS_ANSWERS = 4
-const RANKING_LASTS_DAYS = 5 / 1440
-const RESTING_QUESTIONS = 5
-const TIE_BREAK = 0.02
-
-// What asking each question on `day` should add to the exam score.
-export function rankQuestions (pool, beliefs, day, daysLeft) {
-  const { traits, memories } = beliefs
-  const { means } = traits
-  const aimDay = day + Math.min(daysLeft, CHOICE.longestHorizon)
-  const unseenGain = CHOICE.unseenWeight * recallOn(afterPlannedShowing(UNSEEN, means, day), means, aimDay)
-  const odds = pool.groups.map((_, group) => topicOdds(pool, beliefs, group))
-  return pool.entries.map(({ index, group, worth }) => {
-    const memory = memories[index]
-    const stake = worth ** CHOICE.worthPower * (1 - knownChance(memory, traits, odds[group]))
-    if (memory === UNSEEN) return stake * unseenGain
-    const gain = recallOn(afterPlannedShowing(memory, means, day), means, aimDay) - recallOn(memory, means, aimDay)
-    return stake * Math.max(gain, 1e-6) * (1 - recallOn(memory, means, day)) ** CHOICE.restWeight
-  })
-}
+const RANKING_LASTS_ANSWERS = 8
+const RANKING_LASTS_DAYS = 10 / 1440
+const RESTING_QUESTIONS = 12
+const TIE_BREAK = 0.1
 
 export function createChooser (pool, beliefs, random) {
   const tieBreaks = pool.entries.map(() => 1 + TIE_BREAK * random())
-  const resting = []
+  // How many answers there had been when each question was last asked.
+  const askedAt = pool.entries.map(() => -Infinity)
   let ranking = null
 
-  function currentGains (day, daysLeft) {
+  function currentUsefulness (day, daysLeft) {
     const isStale = !ranking || beliefs.answers - ranking.answers >= RANKING_LASTS_ANSWERS || Math.abs(day - ranking.day) > RANKING_LASTS_DAYS
-    if (isStale) ranking = { day, answers: beliefs.answers, gains: rankQuestions(pool, beliefs, day, daysLeft) }
-    return ranking.gains
+    if (isStale) ranking = { day, answers: beliefs.answers, usefulness: rankQuestions(pool, beliefs, day, daysLeft) }
+    return ranking.usefulness
   }
 
-  function best (entries, gains, exclude) {
+  // A question asked just now scores below zero, and the lower the later, so it comes only when nothing else is left.
+  function best (entries, usefulness, exclude) {
+    const restedBefore = beliefs.answers - RESTING_QUESTIONS
     let chosen = null
-    let mostGain = -1
+    let bestScore = -Infinity
     for (let place = 0; place < entries.length; place++) {
-      const entry = entries[place]
-      const gain = gains[entry.index] * tieBreaks[entry.index]
-      if (gain > mostGain && !resting.includes(entry) && !exclude?.has(entry.id)) {
-        chosen = entry
-        mostGain = gain
+      const { index, id } = entries[place]
+      const score = askedAt[index] > restedBefore ? -askedAt[index] : usefulness[index] * tieBreaks[index]
+      if (score > bestScore && !exclude?.has(id)) {
+        chosen = id
+        bestScore = score
       }
     }
     return chosen
@@ -51,12 +36,12 @@ export function createChooser (pool, beliefs, random) {
 
   return {
     noteAsked (entry) {
-      if (resting.push(entry) > RESTING_QUESTIONS) resting.shift()
+      askedAt[entry.index] = beliefs.answers
     },
+
     choose (entries, day, daysLeft, exclude) {
-      const gains = currentGains(day, daysLeft)
-      const longestRested = isAllowed => entries.filter(isAllowed).sort((a, b) => resting.lastIndexOf(a) - resting.lastIndexOf(b))[0]
-      return best(entries, gains, exclude) ?? longestRested(entry => !exclude?.has(entry.id)) ?? best(entries, gains) ?? longestRested(() => true)
+      const usefulness = currentUsefulness(day, daysLeft)
+      return best(entries, usefulness, exclude) ?? best(entries, usefulness)
     }
   }
 }

@@ -1,6 +1,6 @@
 import { addAnswerSlopes, knownChance, topicOdds } from './beliefs.js'
 import { recallOn } from './memory.js'
-import { forecastVariance } from './traits.js'
+import { covarianceWith, dot } from './traits.js'
 
 const HIGHEST_CHANCE = 0.99
 // The share of right answers that the model may be off by, however long the record.
@@ -23,7 +23,7 @@ export function chanceOfPassing (groupMeans, passMark) {
   return byWrong.reduce((sum, chance) => sum + chance, 0)
 }
 
-// Each group's chance of a right answer on `day`, and the standard deviation of their average.
+// Each group's chance of a right answer on `day`, and for their average its slopes by trait and its standard deviation.
 export function forecastGroups (pool, beliefs, day) {
   const { traits, memories } = beliefs
   const slopes = traits.means.map(() => 0)
@@ -40,7 +40,7 @@ export function forecastGroups (pool, beliefs, day) {
     }
     return 1 - traits.slip - (1 - traits.slip - traits.guess) * unsure
   })
-  return { groupMeans, doubt: Math.sqrt(forecastVariance(traits, slopes) + MODEL_ERROR ** 2) }
+  return { groupMeans, slopes, doubt: Math.sqrt(dot(slopes, covarianceWith(traits, slopes)) + MODEL_ERROR ** 2) }
 }
 
 // The pass chance if the candidate is really `deviations` of the doubt better than forecast.

@@ -17,12 +17,12 @@ export const UNSEEN = {
 const MOST_KNOWN_RATIO = 1000
 
 const earlyFading = (memory, gap) => Math.log((gap + MEMORY.shortestGap + MEMORY.provenShare * memory.provenGap) / (1 + MEMORY.provenShare * memory.provenGap))
-const lateFading = gap => Math.log(1 + gap / MEMORY.lateGap)
+const lateFading = (memory, gap) => Math.log(1 + gap / (MEMORY.lateGap * (1 + MEMORY.streakDelay * memory.streak * memory.streak + MEMORY.practiceDelay * (memory.practice - 1))))
 
 export function recallOn (memory, means, day) {
   if (memory === UNSEEN) return 0
   const gap = day - memory.lastDay
-  const logOdds = means[RECALL] + means[EARLY_FADING] * earlyFading(memory, gap) + means[LATE_FADING] * lateFading(gap) +
+  const logOdds = means[RECALL] + means[EARLY_FADING] * earlyFading(memory, gap) + means[LATE_FADING] * lateFading(memory, gap) +
     means[PRACTICE] * memory.logPractice + means[STREAK] * memory.streak + means[SURPRISE] * memory.surprise + means[HEAD_START] * memory.headStart
   return 1 / (1 + Math.exp(-logOdds))
 }
@@ -33,7 +33,7 @@ export function addRecallSlopes (slopes, memory, day, scale) {
   const gap = day - memory.lastDay
   slopes[RECALL] += scale
   slopes[EARLY_FADING] += scale * earlyFading(memory, gap)
-  slopes[LATE_FADING] += scale * lateFading(gap)
+  slopes[LATE_FADING] += scale * lateFading(memory, gap)
   slopes[PRACTICE] += scale * memory.logPractice
   slopes[STREAK] += scale * memory.streak
   slopes[SURPRISE] += scale * memory.surprise
@@ -50,9 +50,9 @@ export function afterShowing (memory, day, recall, recalled, knownRatio, headSta
     lastDay: day,
     practice,
     logPractice: Math.log(practice),
-    streak: recalled * (memory.streak + spacing / (1 + memory.streak / 2)) + (1 - recalled) * MEMORY.streakKept * memory.streak,
+    streak: recalled * (memory.streak + spacing / (1 + memory.streak / MEMORY.streakSoft)) + (1 - recalled) * MEMORY.streakKept * memory.streak,
     surprise: MEMORY.surpriseKept * memory.surprise + recalled - recall,
-    provenGap: recalled * (gap > memory.provenGap ? gap : memory.provenGap),
+    provenGap: recalled * (gap > memory.provenGap ? gap : memory.provenGap) + (1 - recalled) * MEMORY.provenKept * (gap + memory.provenGap),
     headStart,
     knownRatio: knownRatio < MOST_KNOWN_RATIO ? knownRatio : MOST_KNOWN_RATIO
   }

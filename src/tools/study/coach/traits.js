@@ -31,18 +31,18 @@ export function newTraits () {
   return describeTraits(priors.map(([mean]) => mean), priors.map(([, spread], row) => priors.map((_, column) => row === column ? spread ** 2 : 0)))
 }
 
-function dot (left, right) {
+export function dot (left, right) {
   let sum = 0
   for (let place = left.length - 1; place >= 0; place--) sum += left[place] * right[place]
   return sum
 }
 
-// The variance of a forecast that changes with the traits by `slopes`.
-export const forecastVariance = (traits, slopes) => dot(slopes, traits.covariance.map(row => dot(row, slopes)))
+// Each trait's covariance with a forecast that changes with the traits by `slopes`.
+export const covarianceWith = (traits, slopes) => traits.covariance.map(row => dot(row, slopes))
 
 // One step of an extended Kalman filter. `noise` is the variance that the answer would have with the traits known.
 export function correctTraits (traits, slopes, error, noise) {
-  const pull = traits.covariance.map(row => dot(row, slopes))
+  const pull = covarianceWith(traits, slopes)
   const variance = noise + dot(slopes, pull)
   const means = traits.means.slice()
   const covariance = traits.covariance.map((oldRow, place) => {

@@ -1,0 +1,61 @@
+import { addAnswerSlopes, knownChance, topicOdds } from './beliefs.js'
+import { CHOICE } from './fitted.js'
+import { forecastGroups } from './forecast.js'
+import { afterShowing, recallOn, UNSEEN } from './memory.js'
+import { covarianceWith, dot } from './traits.js'
+
+const SHORTEST_HORIZON = 0.1
+const SITTING_DAYS = 0.1
+
+// The recall expected on `aimDay` if the question is asked on `day`, over a right answer and a wrong one.
+function recallIfAsked (memory, { means, guess }, recall, day, aimDay) {
+  const right = recall + (1 - recall) * guess
+  const ifRight = afterShowing(memory, day, recall, recall / right, memory.knownRatio, memory.headStart)
+  const ifWrong = afterShowing(memory, day, recall, 0, memory.knownRatio, memory.headStart)
+  return right * recallOn(ifRight, means, aimDay) + (1 - right) * recallOn(ifWrong, means, aimDay)
+}
+
+// Gives the share of the doubt about the exam score that one answer would remove.
+function doubtRemover (pool, beliefs, day, aimDay) {
+  const { traits } = beliefs
+  const { slopes, doubt } = forecastGroups(pool, beliefs, aimDay)
+  const pull = covarianceWith(traits, slopes)
+  return (memory, known, recall) => {
+    addAnswerSlopes(slopes.fill(0), memory, traits, day, known, recall, 1)
+    const wrong = traits.slip + (1 - traits.slip - traits.guess) * (1 - known) * (1 - recall)
+    const effect = dot(slopes, pull) / doubt
+    return effect * effect / (wrong * (1 - wrong))
+  }
+}
+
+// How useful it is to ask each question on `day`: what it adds to the exam score, plus what it reveals about the candidate.
+export function rankQuestions (pool, beliefs, day, daysLeft) {
+  const { traits, memories } = beliefs
+  const aimDay = day + Math.min(daysLeft, CHOICE.horizon) + SHORTEST_HORIZON
+  // Far from the exam, later reviews will do part of the work, and there is time to measure the candidate.
+  const far = daysLeft / (daysLeft + CHOICE.nearExam)
+  const seenShare = memories.filter(memory => memory !== UNSEEN).length / memories.length
+  const unseenGain = recallIfAsked(UNSEEN, traits, 0, day, aimDay) * Math.exp(-far * CHOICE.unseenPenalty * seenShare)
+  const doubtRemoved = doubtRemover(pool, beliefs, day, aimDay)
+
+  function reviewGain (memory, recall) {
+    const gain = recallIfAsked(memory, traits, recall, day, aimDay) - recallOn(memory, traits.means, aimDay)
+    const freshness = SITTING_DAYS / (SITTING_DAYS + day - memory.lastDay)
+    const settled = CHOICE.streakPenalty * memory.streak + CHOICE.surprisePenalty * memory.surprise
+    return (Math.max(gain, 0) + CHOICE.leastGain) * (1 + CHOICE.fadedFloor - recall) ** CHOICE.fadedPower * Math.exp(-far * settled - CHOICE.sameSittingPenalty * freshness)
+  }
+
+  const usefulness = []
+  pool.groups.forEach(({ entries }, group) => {
+    const odds = topicOdds(pool, beliefs, group)
+    const weight = (pool.entries.length / pool.groups.length / entries.length) ** CHOICE.worthPower
+    for (let place = 0; place < entries.length; place++) {
+      const memory = memories[entries[place].index]
+      const known = knownChance(memory, traits, odds)
+      const recall = recallOn(memory, traits.means, day)
+      const gain = memory === UNSEEN ? unseenGain : reviewGain(memory, recall)
+      usefulness.push(weight * (1 - known) * gain + far * CHOICE.probing * doubtRemoved(memory, known, recall))
+    }
+  })
+  return usefulness
+}
