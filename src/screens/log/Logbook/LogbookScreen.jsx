@@ -26,6 +26,7 @@ export default function LogbookScreen ({ navigation }) {
       <ListScreen
         data={found}
         renderItem={renderQso}
+        resetKey={search}
         top={<Stack padded><SearchField label="Search by call" onSearch={setSearch} /></Stack>}
         header={<ExportBar summary={found.length === qsos.length ? total : `${formatNumber(found.length)} of ${total}`} isEmpty={qsos.length === 0} />}
         empty={empty}
