@@ -43,6 +43,7 @@ export default function BackupScreen ({ navigation }) {
 
   const restore = buttonFor('restore', async () => {
     await dispatch(restoreBackup(preview.backup))
+    setPreview(null)
     toast('Backup restored')
     // The Settings form underneath still holds the old values, and saving it would write them back.
     navigation.popToTop()
@@ -50,21 +51,26 @@ export default function BackupScreen ({ navigation }) {
 
   const cancel = buttonFor('cancel', async () => setPreview(null))
 
-  const footer = (
-    <>
-      {notice && <Notice tone={notice.tone}>{notice.message}</Notice>}
-      {!preview && <Button icon="export-variant" label="Save a backup" {...backUp} />}
-      {preview && (
+  const shownNotice = notice && <Notice tone={notice.tone}>{notice.message}</Notice>
+
+  if (preview) {
+    const { changesNothing } = preview.plan
+    const footer = (
+      <>
+        {shownNotice}
         <Inline>
-          <Button grow={preview.plan.changesNothing} kind="outlined" label={preview.plan.changesNothing ? 'Close' : 'Cancel'} {...cancel} />
-          {!preview.plan.changesNothing && <Button grow label="Restore" {...restore} />}
+          <Button grow={changesNothing} kind="outlined" label={changesNothing ? 'Close' : 'Cancel'} {...cancel} />
+          {!changesNothing && <Button grow label="Restore" {...restore} />}
         </Inline>
-      )}
-    </>
-  )
-  if (preview) return <Screen key="preview" flush footer={footer}><RestorePreview {...preview} /></Screen>
+      </>
+    )
+    return <Screen key="preview" flush footer={footer}><RestorePreview {...preview} /></Screen>
+  }
+
+  // A refusal can be too long for the footer. The key scrolls back up to it.
   return (
-    <Screen footer={footer}>
+    <Screen key={notice?.message} footer={<Button icon="export-variant" label="Save a backup" {...backUp} />}>
+      {shownNotice}
       <Text variant="headlineSmall">Your data is only on this phone</Text>
       <Section title="Back up">
         <Text variant="bodyMedium">One file holds your study progress, log, saved repeaters, emergency plans and contacts, and settings. Send it somewhere off this phone.</Text>

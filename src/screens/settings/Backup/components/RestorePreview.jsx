@@ -25,19 +25,18 @@ export function RestorePreview ({ name, backup, plan }) {
   return (
     <>
       <Stack padded gap={0.5} style={{ paddingTop: 16 }}>
-        <Text role="heading" variant="titleLarge">{formatLocalTime(backup.createdAt)}</Text>
+        <Text role="heading" variant="titleLarge">Saved {formatLocalTime(backup.createdAt)}</Text>
         <Text variant="bodyMedium" muted>{[backup.settings.callsign, name].filter(Boolean).join(' · ')}</Text>
       </Stack>
-      {plan.changesNothing && <Stack padded><Notice tone="good">This phone already has everything in this backup.</Notice></Stack>}
+      <Stack padded>
+        {plan.changesNothing
+          ? <Notice tone="good">This phone already has everything in this backup.</Notice>
+          : <Notice>Where both have an entry, the one edited last is kept. Anything that you deleted since this backup comes back.</Notice>}
+      </Stack>
       {plan.counts.map(counts => <Row key={counts.label} {...counts.added + counts.newer > 0 ? CHANGES : STAYS} title={counts.label} description={describeCounts(counts)} />)}
       <Row {...filled.length > 0 ? CHANGES : STAYS} title="Settings" description={filled.length > 0 ? `Fills in ${filled.join(', ')}` : 'Stay as they are'} />
       {plan.setAside.length > 0 && (
         <Row icon="archive-alert-outline" iconColor="tertiary" title="Damaged data" description={`${formatCount(plan.setAside.length, 'part')} that the other phone could not read, kept but not shown`} />
-      )}
-      {!plan.changesNothing && (
-        <Stack padded>
-          <Text variant="bodyMedium" muted>Where both have an entry, the one edited last is kept. Anything that you deleted since this backup comes back.</Text>
-        </Stack>
       )}
     </>
   )
