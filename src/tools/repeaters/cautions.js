@@ -3,12 +3,12 @@ import { explainUnreadTone } from './access.js'
 import { channelOf, describeAccess, describeOffset, describeTone } from './channel.js'
 import { SOURCE_NAMES } from './listing.js'
 import { listingsOf } from './merge.js'
-import { formatOffset, inputOf, isCrossBand, usualOffset } from './offsets.js'
+import { formatOffset, inputDoubt, inputOf, isCrossBand, usualOffset } from './offsets.js'
 import { isInUnitedStates } from './position.js'
 
 // A list that is silent on a setting does not disagree with one that gives it.
 const STATED = {
-  offset: listing => listing.offsetMHz ? describeOffset(listing) : null,
+  offset: ({ offsetMHz }, repeater) => offsetMHz ? describeOffset({ offsetMHz }) + (inputDoubt({ ...repeater, offsetMHz }) ? ', doubtful' : '') : null,
   tone: listing => listing.toneHz || listing.dcs || listing.noTone || listing.unreadTone ? describeTone(listing) : null,
   'color code': listing => listing.colorCode == null ? null : `CC ${listing.colorCode}`
 }
@@ -19,7 +19,7 @@ export function disagreementsOf (repeater) {
   return Object.entries(STATED).flatMap(([setting, stated]) => {
     const values = new Map()
     for (const listing of listingsOf(repeater)) {
-      const text = stated(listing)
+      const text = stated(listing, repeater)
       if (text) values.set(text + listing.source, { text, source: SOURCE_NAMES[listing.source] })
     }
     const all = [...values.values()]
@@ -30,8 +30,8 @@ export function disagreementsOf (repeater) {
 function offsetCaution (repeater) {
   const usual = repeater.lat == null || isInUnitedStates(repeater) ? usualOffset(repeater.outputMHz) : null
   const hint = usual == null ? '' : ` The usual offset on this frequency is ${formatOffset(usual)} MHz.`
-  const { inputDoubt } = channelOf(repeater)
-  if (inputDoubt) return inputDoubt + hint
+  const doubt = channelOf(repeater).inputDoubt
+  if (doubt) return doubt + hint
   if (repeater.receiveOnly || repeater.source === 'own') return null
   if (repeater.offsetMHz === 0) return `It may be a simplex node, or the list may lack the offset.${hint}`
   if (isCrossBand(repeater)) return `Cross-band: you transmit on ${formatMHz(inputOf(repeater))} MHz, in another band.`

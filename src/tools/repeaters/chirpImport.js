@@ -130,7 +130,7 @@ function settingsKey (repeater) {
 
 function findHeader (text) {
   for (const delimiter of [',', ';', '\t', '|']) {
-    const top = Papa.parse(text, { delimiter, preview: LINES_BEFORE_HEADER }).data.map(cells => cells.map(columnName))
+    const top = Papa.parse(text, { delimiter, newline: '\n', preview: LINES_BEFORE_HEADER }).data.map(cells => cells.map(columnName))
     const at = top.findIndex(names => names.includes('frequency') && (names.includes('location') || names.includes('duplex')))
     if (at >= 0) return { delimiter, at, header: top[at] }
   }
@@ -138,11 +138,12 @@ function findHeader (text) {
 }
 
 // Gives { repeaters, skipped: [{ row, name, reason }] } with rows numbered as in a spreadsheet, or { error }.
-export function readChirpCsv (text, alreadySaved = []) {
+export function readChirpCsv (fileText, alreadySaved = []) {
+  const text = fileText.replace(/\r\n?/g, '\n')
   const found = findHeader(text)
   if (!found) return { error: 'This is not a CHIRP CSV file: no row names the Location and Frequency columns. In CHIRP, use File › Export to CSV.' }
   const { delimiter, at: headerAt, header } = found
-  const { data, errors } = Papa.parse(text, { delimiter })
+  const { data, errors } = Papa.parse(text, { delimiter, newline: '\n' })
   const openQuote = errors.find(({ code }) => code === 'MissingQuotes')
   if (openQuote) return { error: `Row ${openQuote.row + 1} opens a quotation mark and never closes it.` }
   const rows = data.map((cells, at) => ({ number: at + 1, cells })).slice(headerAt + 1).filter(({ cells }) => cells.some(cell => cell.trim()) && !cells[0].startsWith('#'))

@@ -82,6 +82,8 @@ export function readOffsetFields ({ outputMHz, shift, offset }, position) {
 const positionOf = ({ grid }, before) => !grid ? { lat: null, lon: null } : grid === gridOf(before) ? { lat: before.lat, lon: before.lon } : gridCenter(grid)
 
 export function checkRepeater (values, before = BLANK) {
+  const simplexDoubt = values.shift === 'simplex' && inputDoubt({ outputMHz: values.outputMHz, offsetMHz: 0 })
+  if (simplexDoubt) return { outputMHz: simplexDoubt }
   const { error } = readOffsetFields(values, positionOf(values, before))
   return error ? { offset: error } : {}
 }

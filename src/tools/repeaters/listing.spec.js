@@ -97,7 +97,7 @@ describe('mergeDuplicates', () => {
     const [repeater] = merge(fromHearham({ offset: -600 }), fromArd({ ctcssTx: 77 }))
     expect(channelOf(repeater).transmitMHz).toBe(146.34)
     expect(disagreementsOf(repeater)).toEqual([
-      { setting: 'offset', values: [{ text: '−0.0006 MHz', source: 'hearham.com' }, { text: '−0.6 MHz', source: 'Amateur Repeater Directory' }] },
+      { setting: 'offset', values: [{ text: '−0.0006 MHz, doubtful', source: 'hearham.com' }, { text: '−0.6 MHz', source: 'Amateur Repeater Directory' }] },
       { setting: 'tone', values: [{ text: '100.0 Hz', source: 'hearham.com' }, { text: '77.0 Hz', source: 'Amateur Repeater Directory' }] }
     ])
   })

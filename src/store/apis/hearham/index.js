@@ -4,7 +4,7 @@ import { BadList, parseHearhamList, takeInHearham } from '../../../tools/repeate
 import { readDownloadRecord, removeDownload, replaceDownload } from '../../repeaters/downloadedList'
 import { allStarterRepeaters } from '../../repeaters/starterList'
 import { LiveFailure } from '../LiveFailure'
-import { failureForStatus, USER_AGENT } from '../request'
+import { failureForStatus } from '../request'
 
 export const HEARHAM_URL = 'https://hearham.com/api/repeaters/v1'
 const LARGEST_MEGABYTES = 50
@@ -17,7 +17,7 @@ async function download ({ signal, deadline, onProgress }) {
   let isTooLarge = false
 
   const reply = await downloadText(HEARHAM_URL, {
-    headers: { 'User-Agent': USER_AGENT, 'Cache-Control': 'no-store' },
+    headers: { 'Cache-Control': 'no-store' },
     signal: transfer.signal,
     onProgress ({ loaded, total }) {
       isTooLarge = Math.max(loaded, total) > LARGEST_BYTES

@@ -58,7 +58,7 @@ export default function ImportScreen ({ navigation }) {
   const save = () => attempt(async () => {
     await dispatch(importRepeaters(file.repeaters))
     toast(`Imported ${formatCount(file.repeaters.length, 'repeater')}`)
-    navigation.goBack()
+    if (navigation.isFocused()) navigation.goBack()
   })
 
   if (file) return <Preview key={`${file.name} ${file.repeaters.length} ${file.skipped.length}`} file={file} onImport={save} onPick={pick} isBusy={isBusy} failure={failure} />

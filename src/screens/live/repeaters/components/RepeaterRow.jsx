@@ -14,6 +14,8 @@ export const RepeaterRow = memo(function RepeaterRow ({ entry, from, onPress }) 
   const { bandColor } = useTheme()
   const { repeater, saved } = entry
   const settings = [!repeater.receiveOnly && describeOffset(repeater), hasAnalogMode(repeater) && describeTone(repeater), ...digitalCodesOf(repeater), repeater.mode]
+  const settingsLine = <Text variant="bodyMedium" style={STYLES.shrinking}>{settings.filter(Boolean).join('  ·  ')}</Text>
+  const place = [saved && 'Saved', repeater.city].filter(Boolean).join(' · ')
   return (
     <Row testID="repeater-row" onPress={onPress && (() => onPress(entry))}>
       <Inline spread>
@@ -24,9 +26,9 @@ export const RepeaterRow = memo(function RepeaterRow ({ entry, from, onPress }) 
         </Inline>
         {from && <DistanceLabel plain point={repeater} from={from} />}
       </Inline>
-      <Text variant="bodyMedium">{settings.filter(Boolean).join('  ·  ')}</Text>
+      {place !== '' && settingsLine}
       <Inline spread>
-        <Text variant="bodySmall" muted style={STYLES.shrinking}>{[saved && 'Saved', repeater.city].filter(Boolean).join(' · ')}</Text>
+        {place === '' ? settingsLine : <Text variant="bodySmall" muted style={STYLES.shrinking}>{place}</Text>}
         <RepeaterTags plain repeater={repeater} />
       </Inline>
     </Row>

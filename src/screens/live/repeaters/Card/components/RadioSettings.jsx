@@ -20,7 +20,7 @@ function Setting ({ setting: { label, value, copy, isMain, isDoubtful, hint, cau
       {Boolean(caution) && <Text variant="bodySmall" color="tertiary" style={styles.remark}>{caution}</Text>}
       {stated && (
         <Text variant="bodySmall" color="tertiary" style={styles.remark}>
-          Sources differ. If one fails, try the other:{stated.map(({ text, source }) => `\n${text} (${source})`)}
+          Sources differ:{stated.map(({ text, source }) => `\n${text} (${source})`)}
         </Text>
       )}
       {Boolean(hint) && <Text variant="bodySmall" muted style={styles.remark}>{hint}</Text>}

@@ -12,7 +12,7 @@ export function NothingFound ({ found: { beyond, hidden, everywhere }, text, cen
   const reason = hidden > 0 ? 'The filters hide every match.' : text ? `Nothing matches “${text}”${everywhere ? '' : ' within this radius'}.` : 'None is listed within this radius.'
   return (
     <>
-      <Stack padded><Text muted>{reason}</Text></Stack>
+      <Stack padded><Text variant="bodyMedium" muted>{reason}</Text></Stack>
       {beyond.length > 0 && (
         <Section flush title="Nearest beyond the radius">
           {beyond.map(entry => <RepeaterRow key={entry.repeater.id} entry={entry} from={center} onPress={onOpen} />)}

@@ -1,0 +1,29 @@
+import fc from 'fast-check'
+import { distanceKm } from '../geo/greatCircle.js'
+import { clustersAround, clustersInRegion, regionAround } from './clusters.js'
+import { nearestOf } from './exportPlan.js'
+
+const center = { lat: 40, lon: 179.9 }
+const entryAt = (lat, lon, id = 'a') => ({ repeater: { id, lat, lon }, km: distanceKm(center, { lat, lon }) })
+const DRAWING = { center, reachKm: 100, reach: 150, spacing: 48 }
+
+test('north is up and east is right, across the date line too', () => {
+  const [north, east] = [entryAt(40.45, 179.9), entryAt(40, -179.5)]
+  expect(clustersAround([north], DRAWING)).toMatchObject([{ x: 0, y: expect.closeTo(-75, 0) }])
+  expect(clustersAround([east], DRAWING)[0].x).toBeCloseTo(76.7, 0)
+  expect(clustersInRegion([east], regionAround(center, 100))).toMatchObject([{ lat: 40, lon: expect.closeTo(-179.5), isSpread: false }])
+})
+
+test('every repeater in reach is in one pin, and no pins overlap', () => {
+  const nudge = fc.integer({ min: -100, max: 100 }).map(hundredths => hundredths / 100)
+  fc.assert(fc.property(fc.array(fc.tuple(nudge, nudge), { maxLength: 60, size: 'max' }), nudges => {
+    const entries = nudges.map(([north, east], id) => entryAt(40 + north, 179 + east, id))
+    const pins = clustersAround(entries, DRAWING)
+    expect(pins.flatMap(pin => pin.entries)).toHaveLength(entries.filter(({ km }) => km <= 100).length)
+    expect(pins.some(one => pins.some(other => one !== other && Math.hypot(one.x - other.x, one.y - other.y) < 48))).toBe(false)
+  }))
+})
+
+test('a short export keeps the nearest, in the order shown', () => {
+  expect(nearestOf([{ repeater: 'a', km: 5 }, { repeater: 'b', km: null }, { repeater: 'c', km: 9 }, { repeater: 'd', km: 1 }], 2)).toEqual(['a', 'd'])
+})
