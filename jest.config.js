@@ -3,11 +3,11 @@ const PUBLISHED_AS_ES_MODULES = [
   'debounce', '@ham2k', 'rettime', 'until-async', '@open-draft', 'd3-.*', 'internmap', 'suncalc', 'react-error-boundary'
 ]
 const transformIgnorePatterns = [`node_modules/(?!(${PUBLISHED_AS_ES_MODULES.join('|')})/)`]
-const LOGIC_FOLDERS = '{src/tools,src/data,scripts,bench}'
+const LOGIC_FOLDERS = ['src/tools', 'src/data', 'scripts', 'bench']
 
 const logic = {
   displayName: 'logic',
-  testMatch: [`<rootDir>/${LOGIC_FOLDERS}/**/*.spec.js`],
+  testMatch: LOGIC_FOLDERS.map(folder => `<rootDir>/${folder}/**/*.spec.js`),
   transform: { '\\.m?js$': 'babel-jest' },
   setupFilesAfterEnv: ['./test/seedProperties.js'],
   transformIgnorePatterns
@@ -16,7 +16,8 @@ const logic = {
 const phone = platform => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
-  testMatch: ['<rootDir>/{src,test}/**/*.spec.{js,jsx}', `!<rootDir>/${LOGIC_FOLDERS}/**`],
+  testMatch: ['<rootDir>/{src,test}/**/*.spec.{js,jsx}'],
+  testPathIgnorePatterns: LOGIC_FOLDERS.map(folder => `<rootDir>/${folder}/`),
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+import axe from 'axe-core'
+import { TOUR } from '../test/tour.js'
+import { serveStaticPreview } from './staticPreview.js'
+import { restoreFixture, standInForProviders, visit } from './walk.js'
+
+const LOOKS = [
+  { width: 390, scheme: 'light' },
+  { width: 320, scheme: 'dark', fontScale: 2 }
+]
+const open = serveStaticPreview()
+
+async function seriousAccessFaults () {
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] })
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary.split('\n')[1]} ${nodes[0].html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)}`)
+}
+
+// Text that runs past the side of the window, other than in something made to scroll sideways.
+function clippedText () {
+  const scrollsSideways = element => element && (['auto', 'scroll'].includes(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement))
+  return [...document.querySelectorAll('[dir="auto"]')]
+    .filter(element => element.checkVisibility() && !element.closest('[aria-hidden="true"]') && !scrollsSideways(element))
+    .filter(element => element.getBoundingClientRect().right > window.innerWidth + 1 || element.getBoundingClientRect().left < -1)
+    .map(element => `clipped: ${element.textContent}`)
+}
+
+for (const look of LOOKS) {
+  test(`every screen opens with no error, access fault, clipped text or stray request at ${JSON.stringify(look)}`, async () => {
+    const app = await open(look)
+    const requests = await standInForProviders(app)
+    await restoreFixture(app)
+    await app.page.addScriptTag({ content: axe.source })
+    const faults = []
+    for (const stop of TOUR) {
+      await visit(app, stop)
+      const hosts = [...new Set(requests.splice(0).map(({ url }) => new URL(url).host))].join()
+      const found = [
+        ...app.errors.splice(0),
+        ...await app.page.getByText('Something went wrong').isVisible() ? ['crashed'] : [],
+        ...hosts === (stop.asks ?? '') ? [] : [`called [${hosts}]`],
+        ...await app.page.evaluate(seriousAccessFaults),
+        ...await app.page.evaluate(clippedText)
+      ]
+      faults.push(...found.map(fault => `${stop.name}: ${fault}`))
+    }
+    assert.deepEqual(faults, [])
+  })
+}

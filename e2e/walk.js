@@ -1,0 +1,41 @@
+import { answerAsProviders } from '../test/providerReplies.js'
+import { hearhamRow } from '../test/repeaterRows.js'
+import { stateAt } from '../test/tour.js'
+
+const STATION = { callsign: 'KD2AAA', licenseClass: 'G', homeGrid: 'FN31PR', activePool: 'T', theme: 'system', distanceUnit: 'mi' }
+const SETTLE_MS = 300
+
+// Answers for the providers from inside the browser, and gives the list that their requests are added to.
+export async function standInForProviders ({ page }) {
+  const requests = []
+  await page.route(({ hostname }) => hostname !== '127.0.0.1', route => {
+    const request = { url: route.request().url(), body: route.request().postData() ?? '' }
+    requests.push(request)
+    const body = request.url.includes('hearham') ? JSON.stringify([hearhamRow()]) : answerAsProviders(request)
+    return body ? route.fulfill({ body, headers: { 'Access-Control-Allow-Origin': '*' } }) : route.abort()
+  })
+  return requests
+}
+
+export async function restoreFixture (app) {
+  await app.go('Backup')
+  const [chooser] = await Promise.all([app.page.waitForEvent('filechooser'), app.button('Choose a backup file').click()])
+  await chooser.setFiles('test/fixtures/backup-v1.json')
+  await app.button(/^Restore$/).click()
+  await app.page.getByText('Backup restored').waitFor()
+  await app.page.evaluate(payload => window.preview.store.dispatch({ type: 'settings/settingsChanged', payload }), STATION)
+  await app.page.waitForTimeout(SETTLE_MS)
+  await app.restart()
+}
+
+export async function visit ({ page, button }, stop) {
+  await page.evaluate(state => window.preview.navigationRef.resetRoot(state), stateAt(stop))
+  // A form with typed text asks before it is left.
+  if (await button(/^Discard$/).isVisible()) await button(/^Discard$/).click()
+  for (const step of stop.steps ?? []) {
+    if (step.press) await button(step.press).click()
+    else await page.getByRole('textbox', { name: step.type, exact: true }).fill(step.text)
+  }
+  await page.waitForTimeout(SETTLE_MS)
+  await page.getByRole('progressbar').first().waitFor({ state: 'hidden' })
+}

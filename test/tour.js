@@ -1,0 +1,74 @@
+const press = name => ({ press: name })
+const type = (label, text) => ({ type: label, text })
+const tab = screen => ({ name: screen, route: 'Home', params: { screen } })
+const stop = (route, params, ...steps) => ({ name: route, route, params, steps })
+const named = (name, visit) => ({ ...visit, name })
+
+// Every screen, for the tests that walk the whole app, on the data of test/fixtures. `asks` is the one host that a stop may call.
+export const TOUR = [
+  tab('Study'),
+  stop('Round', undefined, press('I don’t know')),
+  stop('Flashcards', undefined, press('Show answer')),
+  stop('Browser'),
+  stop('Group', { id: 'T6C' }),
+  stop('Question', { id: 'T6C02' }),
+  stop('Figure', { editionId: 'T2026', diagramId: 'T-2' }),
+  stop('Exams'),
+  stop('Exam', { id: 'exam-open' }),
+  named('ExamGrid', stop('Exam', { id: 'exam-open' }, press('All questions'))),
+  named('Results', stop('Exam', { id: 'exam-done' })),
+  stop('Missed'),
+  stop('Progress'),
+  stop('ExamDate'),
+  stop('ExamDay'),
+
+  tab('Toolkit'),
+  stop('BandPlan', { mhz: 14.2 }),
+  stop('GridTools', { to: 'JO01' }),
+  stop('Calculators'),
+  stop('Calculator', { id: 'dipole' }),
+  named('CoaxLoss', stop('Calculator', { id: 'coax-loss' })),
+  stop('Morse'),
+  stop('ContestClock'),
+  stop('EmergencyHub'),
+  stop('IcsForm', { id: '205' }),
+  stop('FrequencyPlans'),
+  stop('FrequencyPlan', { id: 'plan-1' }),
+  stop('PlanEditor'),
+  stop('PlanEntryEditor', { planId: 'plan-1' }, type('Frequency', '14,200')),
+  stop('EmergencyContacts'),
+  stop('EmergencyContactEditor'),
+
+  tab('Log'),
+  stop('QsoEditor', { id: 'qso-1' }),
+
+  tab('Reference'),
+  stop('RuleSection', { id: '97.301', paragraph: '(d)' }),
+  stop('Topic', { id: 'getting-on-the-air' }),
+
+  tab('Live'),
+  stop('Repeaters'),
+  named('RepeaterMap', stop('Repeaters', undefined, press('Show map'))),
+  stop('RepeaterPlace', undefined, type('Town or grid', 'spring')),
+  stop('SavedRepeaters'),
+  stop('Repeater', { savedId: 'repeater-1' }),
+  stop('RepeaterEditor', { id: 'repeater-2' }),
+  named('RepeaterExport', stop('SavedRepeaters', undefined, press('Export for CHIRP'))),
+  stop('RepeaterImport'),
+  stop('RepeaterLists'),
+  stop('CallLookup'),
+  stop('LookupAccount'),
+
+  stop('Welcome'),
+  stop('Settings'),
+  stop('Backup'),
+  stop('About'),
+
+  { ...named('LookupResult', stop('CallLookup', undefined, type('Callsign', 'k1abc'), press('Look up'))), asks: 'callook.info' },
+  { ...stop('Propagation'), asks: 'www.hamqsl.com' },
+  { ...stop('OnTheAir'), asks: 'api.pota.app' },
+  { ...named('RepeaterDownload', stop('RepeaterLists', undefined, press('Download the full list'))), asks: 'hearham.com' }
+]
+
+// The navigation state with only the home screen under the stop.
+export const stateAt = ({ route, params }) => ({ routes: route === 'Home' ? [{ name: route, params }] : [{ name: 'Home' }, { name: route, params }] })
