@@ -50,12 +50,15 @@ function expectTables (before, after, effect = {}) {
 
 const trackedSettings = ({ callsign, toneHz, examDays }) => ({ callsign, toneHz, examDays })
 
-async function launch () {
+// redux-persist writes the settings again just after a start. A quick user acts before that.
+async function launch ({ isQuick }) {
   jest.clearAllTimers()
   Object.assign(disk, { beforeWrite: null, afterWrite: null })
   const store = await whenStarted(createAppStore())
   await Promise.all(TABLES.map(table => store.dispatch(openRecords(table))))
   expect(selectStorageHealth(store.getState())).toEqual({ setAsideKeys: [], settingsReadFailure: null })
+  if (!isQuick) jest.advanceTimersByTime(50)
+  await afterPromises()
   return store
 }
 
@@ -82,9 +85,9 @@ async function runWithFault (store, thunk, fault) {
 async function livePhone (seed, tally) {
   const random = Math.random = seededRandom(seed)
   disk.reset()
-  let store = await launch()
+  let store = await launch({ isQuick: false })
   // Set from the start, so that only the callsign is left for a restore to fill.
-  await store.dispatch(saveSettings({ toneHz: 700, examDays: { T: null } }))
+  await store.dispatch(saveSettings({ callsign: 'W1AAA', toneHz: 700, examDays: { T: null } }))
   const backups = []
   let confirmed = shownBy(store)
   // What was never confirmed and may yet be on disk: the last write of tables that landed, and any since the last of settings.
@@ -122,7 +125,7 @@ async function livePhone (seed, tally) {
     }
 
     if (fault.isCut || random() < 0.1) {
-      store = await launch()
+      store = await launch({ isQuick: random() < 0.3 })
       const shown = shownBy(store)
       expectTables(confirmed.tables, shown.tables, unconfirmedTables)
       // A restore whose tables landed has brought its settings too.
@@ -133,7 +136,7 @@ async function livePhone (seed, tally) {
       unconfirmedSettings = []
     }
 
-    if (step % 20 === 10) {
+    if (step % 20 === 10 && confirmed.settings.callsign) {
       const file = await store.dispatch(makeBackup(Date.now()))
       expect(file.unusable).toBe(0)
       backups[0] = file
