@@ -32,7 +32,7 @@ function offsetCaution (repeater) {
   const hint = usual == null ? '' : ` The usual offset on this frequency is ${formatOffset(usual)} MHz.`
   const doubt = channelOf(repeater).inputDoubt
   if (doubt) return doubt + hint
-  if (repeater.receiveOnly || repeater.source === 'own') return null
+  if (repeater.receiveOnly || (repeater.source ?? 'own') === 'own') return null
   if (repeater.offsetMHz === 0) return `It may be a simplex node, or the list may lack the offset.${hint}`
   if (isCrossBand(repeater)) return `Cross-band: you transmit on ${formatMHz(inputOf(repeater))} MHz, in another band.`
   return usual != null && usual !== repeater.offsetMHz ? `This is as listed.${hint}` : null

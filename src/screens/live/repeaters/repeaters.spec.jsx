@@ -25,7 +25,10 @@ function downloadList (rows = ROWS) {
   return fetchLive('repeaters', {})
 }
 const openDirectory = (settings = TECHNICIAN) => startApp({ settings, before: () => downloadList(), route: 'Repeaters' })
-const expectCalls = calls => waitFor(() => expect(screen.queryAllByText(/^W5[A-Z]{3}$/).map(call => call.props.children)).toEqual(calls))
+// The list recycles its cells, so their order in the tree is not their order on screen.
+const rowIndexOf = node => node.props.index ?? rowIndexOf(node.parent)
+const shownCalls = () => screen.queryAllByText(/^W5[A-Z]{3}$/).sort((one, other) => rowIndexOf(one) - rowIndexOf(other)).map(call => call.props.children)
+const expectCalls = calls => waitFor(() => expect(shownCalls()).toEqual(calls))
 const sharedRows = () => device.shared[0].text.trim().split('\r\n').slice(1).map(row => row.split(',').slice(1, 7).join())
 
 afterEach(() => setMapKey(''))

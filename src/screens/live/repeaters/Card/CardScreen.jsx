@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { useMemo, useState } from 'react'
 import { useDispatch } from 'react-redux'
 import { deleteRepeater, saveListedRepeater, useSavedRepeaters } from '../../../../store/savedRepeaters'
 import { gridAt } from '../../../../tools/geo/grid'
@@ -37,6 +37,7 @@ export default function CardScreen ({ navigation, route }) {
   const dispatch = useDispatch()
   const { confirm, toast, tryTo } = useFeedback()
   const { records, ...status } = useSavedRepeaters()
+  const [isSaving, setIsSaving] = useState(false)
   const saved = records.find(({ id }) => id === savedId) ?? (listed && records.find(own => isSameRepeater(own, listed)))
   const repeater = saved ? besideListed(saved, listed) : listed
   useAppBar({
@@ -47,7 +48,9 @@ export default function CardScreen ({ navigation, route }) {
   })
 
   async function save () {
+    setIsSaving(true)
     if (await tryTo(() => dispatch(saveListedRepeater(listed)))) toast('Saved to Emergency')
+    setIsSaving(false)
   }
 
   async function remove () {
@@ -57,7 +60,7 @@ export default function CardScreen ({ navigation, route }) {
 
   const footer = saved
     ? <Button kind="tonal" icon="star-off-outline" label="Remove from saved" onPress={remove} />
-    : <Button icon="star-outline" label="Save to Emergency" disabled={!status.ready} onPress={save} />
+    : <Button icon="star-outline" label="Save to Emergency" disabled={!status.ready} busy={isSaving} onPress={save} />
   if (repeater) return <Card repeater={repeater} from={from} footer={footer} />
   return <WhenReady status={status}><EmptyState icon="star-off-outline" title="No longer saved" action={{ label: 'Go back', onPress: navigation.goBack }} /></WhenReady>
 }

@@ -1,10 +1,10 @@
-import { useCallback, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useSelector } from 'react-redux'
 import { findRepeaters, selectRepeaterSearch } from '../../../../store/repeaters'
 import { useSavedRepeaters } from '../../../../store/savedRepeaters'
 import { selectHomePoint } from '../../../../store/settings'
 import { KM_PER_MILE, localDay } from '../../../../tools/format'
-import { IconButton, ListScreen, Loading, Stack, useAppBar } from '../../../../ui'
+import { IconButton, ListScreen, Loading, Notice, Stack, useAppBar } from '../../../../ui'
 import { useStation } from '../../../../ui/radio/useStation'
 import { RepeaterRow } from '../components/RepeaterRow'
 import { useAnswer } from '../components/useAnswer'
@@ -21,12 +21,15 @@ export default function DirectoryScreen ({ navigation }) {
   const station = useStation()
   const homePoint = useSelector(selectHomePoint)
   const { place, radius, sort, filters } = useSelector(selectRepeaterSearch)
-  const { records: saved } = useSavedRepeaters()
+  const { records: saved, error: savedError, retry } = useSavedRepeaters()
   const [text, setText] = useState('')
   const [showsMap, setShowsMap] = useState(false)
   const [pickedIds, setPickedIds] = useState(null)
   const center = place ?? homePoint
   const radiusKm = station.distanceUnit === 'km' ? radius : radius * KM_PER_MILE
+
+  const list = useRef(null)
+  useEffect(() => { list.current?.scrollToOffset({ offset: 0, animated: false }) }, [center])
 
   const answer = useAnswer(useMemo(
     () => findRepeaters({ center, radiusKm, text, sort, filters: { ...filters, usable: filters.usable && station.licenseClass !== 'none' }, station, saved }),
@@ -61,6 +64,7 @@ export default function DirectoryScreen ({ navigation }) {
   const header = (
     <Stack padded gap={0.5}>
       <SearchControls onSearch={setText} />
+      {savedError && <Notice tone="bad" action={{ label: 'Try again', onPress: retry }}>Your saved repeaters did not open, so they are not shown.</Notice>}
       {answer && !hasMap && <ListStatus answer={answer} />}
       {hasMap && <RepeaterMap key={`${center.lat} ${center.lon} ${radiusKm}`} center={center} radiusKm={radiusKm} results={results} picked={picked} onPick={entries => setPickedIds(entries && new Set(entries.map(keyOf)))} />}
       {found && <ResultSummary found={found} pickedCount={picked.length} onUnpick={() => setPickedIds(null)} onExport={() => navigation.navigate('RepeaterExport', { entries: shown })} />}
@@ -68,5 +72,5 @@ export default function DirectoryScreen ({ navigation }) {
   )
   const empty = !answer ? <Loading /> : found ? <NothingFound found={found} text={text.trim()} center={center} onOpen={open} /> : <NoPlace />
   const footer = hasMap ? <Stack padded><ListStatus answer={answer} /></Stack> : null
-  return <ListScreen header={header} footer={footer} empty={empty} data={shown ?? []} keyExtractor={keyOf} renderItem={renderRow} />
+  return <ListScreen listRef={list} header={header} footer={footer} empty={empty} data={shown ?? []} keyExtractor={keyOf} renderItem={renderRow} />
 }

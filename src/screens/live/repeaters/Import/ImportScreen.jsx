@@ -19,7 +19,7 @@ function Preview ({ file: { name, repeaters, skipped }, onImport, onPick, isBusy
   const tabs = [{ value: false, label: `${formatNumber(repeaters.length)} to import` }, { value: true, label: `${formatNumber(skipped.length)} skipped` }]
   const header = (
     <Stack padded>
-      <Text variant="titleLarge">{name}</Text>
+      <Text variant="titleMedium">{name}</Text>
       {failure && <Notice tone="bad">{failure}</Notice>}
       <Inline>
         <Button kind="outlined" label="Other file" onPress={onPick} />

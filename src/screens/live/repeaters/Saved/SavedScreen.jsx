@@ -49,7 +49,7 @@ export default function SavedScreen ({ navigation }) {
   return (
     <WhenReady status={status}>
       <ListScreen
-        top={(records.length >= SEARCH_FROM || text !== '') && <Stack padded><SearchField label="Call or frequency" onSearch={setText} /></Stack>}
+        top={(records.length >= SEARCH_FROM || text !== '') && <Stack padded><SearchField label="Call or frequency" placeholder="Call or MHz" onSearch={setText} /></Stack>}
         data={entries}
         keyExtractor={keyOf}
         renderItem={renderRow}

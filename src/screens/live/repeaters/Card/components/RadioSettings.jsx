@@ -13,7 +13,7 @@ function Setting ({ setting: { label, value, copy, isMain, isDoubtful, hint, cau
       <Line style={styles.line} {...control}>
         <Inline spread style={styles.words}>
           <Text variant="labelLarge" muted>{label}</Text>
-          <Text variant={isMain && copy ? 'monoLarge' : 'monoBold'} color={isDoubtful ? 'tertiary' : undefined} maxFontSizeMultiplier={isMain ? 1.4 : undefined} style={styles.value}>{value}</Text>
+          <Text variant={isMain && copy ? 'monoLarge' : 'monoBold'} color={isDoubtful ? 'tertiary' : undefined} maxFontSizeMultiplier={isMain && copy ? 1.4 : undefined} style={styles.value}>{value}</Text>
         </Inline>
         <View style={styles.icon}>{(copy || isDoubtful) && <Icon name={copy ? 'content-copy' : 'alert-outline'} size={18} color={copy ? 'primary' : 'tertiary'} />}</View>
       </Line>

@@ -5,7 +5,7 @@ import { STARTER } from '../../../../../store/repeaters'
 import { TOUCH_TARGET, useStyles } from '../../../../../styles'
 import { formatDay, localDay } from '../../../../../tools/format'
 import { SOURCE_NAMES } from '../../../../../tools/repeaters/listing'
-import { Icon, Notice, Text, Touchable } from '../../../../../ui'
+import { Icon, Inline, Notice, Text, Touchable } from '../../../../../ui'
 
 // Past this, the nearest row is probably across a state line.
 const COVERED_KM = 40
@@ -37,8 +37,10 @@ export function ListStatus ({ answer }) {
           <Text variant="bodySmall" muted style={styles.words}>
             {credit}{download ? '' : `, ${STARTER.states.length} states`}. Last updated {formatDay(day)}.
           </Text>
-          <Icon name={download ? 'refresh' : 'download'} size={20} color="primary" />
-          <Text variant="labelLarge" color="primary">{download ? 'Update' : 'Get more'}</Text>
+          <Inline gap={0.5}>
+            <Icon name={download ? 'refresh' : 'download'} size={20} color="primary" />
+            <Text variant="labelLarge" color="primary">{download ? 'Update' : 'Get more'}</Text>
+          </Inline>
         </Touchable>
       )}
     </>

@@ -3,6 +3,7 @@ import { callingFrequenciesOf } from '../../../../../tools/bands/customs'
 import { formatMHz } from '../../../../../tools/format'
 import { Button, Row, Section, Stack, Text } from '../../../../../ui'
 import { PrivilegeBadge } from '../../../../../ui/radio/PrivilegeBadge'
+import { bandName } from '../../components/bandName'
 import { RepeaterRow } from '../../components/RepeaterRow'
 
 const SIMPLEX = ['2m', '70cm', '1.25m', '6m'].flatMap(callingFrequenciesOf).filter(({ mode, listenOnly }) => mode === 'FM' && !listenOnly)
@@ -22,7 +23,7 @@ export function NothingFound ({ found: { beyond, hidden, everywhere }, text, cen
         {SIMPLEX.map(({ mhz, band }) => (
           <Row key={mhz} action={<PrivilegeBadge mhz={mhz} mode="FM" />}>
             <Text variant="monoBold">{formatMHz(mhz)}</Text>
-            <Text variant="bodySmall" muted>{band.replace(/c?m$/, ' $&')} FM calling, no offset, no tone</Text>
+            <Text variant="bodySmall" muted>{bandName(band)} FM calling, no offset, no tone</Text>
           </Row>
         ))}
       </Section>

@@ -6,9 +6,10 @@ import { RADII, repeaterSearchChanged, selectRepeaterSearch } from '../../../../
 import { TOUCH_TARGET, useStyles } from '../../../../../styles'
 import { Chip, ChoiceChips, Icon, Inline, Notice, SearchField, Text, Touchable } from '../../../../../ui'
 import { useStation } from '../../../../../ui/radio/useStation'
+import { bandName } from '../../components/bandName'
 
 const CHOICES = {
-  bands: { label: 'Band', values: ['2m', '70cm', '1.25m', '6m', '10m', '33cm', '23cm'], nameOf: band => band.replace(/c?m$/, ' $&') },
+  bands: { label: 'Band', values: ['2m', '70cm', '1.25m', '6m', '10m', '33cm', '23cm'], nameOf: bandName },
   modes: { label: 'Mode', values: ['FM', 'DMR', 'D-STAR', 'YSF', 'P25', 'NXDN', 'M17'], nameOf: mode => mode }
 }
 
@@ -55,7 +56,7 @@ export function SearchControls ({ onSearch }) {
         <Chip label={`${radius} ${distanceUnit}`} aria-label={`Radius, ${radius} ${distanceUnit}`} {...menu('radius')} />
       </Inline>
       {openMenu === 'radius' && <ChoiceChips hideLabel label="Radius" options={RADII.map(value => ({ value, label: `${value} ${distanceUnit}` }))} value={radius} onChange={chooseRadius} />}
-      <SearchField label="Call or frequency" onSearch={onSearch} />
+      <SearchField label="Call or frequency" placeholder="Call or MHz" onSearch={onSearch} />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.edgeToEdge}>
         <View style={styles.filters}>
           <Chip label="I can use it" selected={filters.usable} onPress={() => setFilters({ usable: !filters.usable })} />
