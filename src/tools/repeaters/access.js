@@ -62,9 +62,11 @@ export function readReceiveAccess (cell) {
   return toneHz ? { receiveToneHz: toneHz } : dcs ? { receiveDcs: dcs } : {}
 }
 
+// Where a list names only the kind of access that is needed: 'DCS code' or 'tone'. Otherwise null.
+export const unnamedAccess = raw => /^(DTCS|DCS)$/i.test(raw) ? 'DCS code' : /^(Tone|TSQL|Cross)$/i.test(raw) ? 'tone' : null
+
 export function explainUnreadTone (raw) {
-  if (/^(DTCS|DCS)$/i.test(raw)) return 'The list says that it needs a DCS code, but not which.'
-  if (/^(Tone|TSQL|Cross)$/i.test(raw)) return 'The list says that it needs a tone, but not which.'
+  if (unnamedAccess(raw)) return `The list says that it needs a ${unnamedAccess(raw)}, but not which.`
   const hz = Number(raw)
   const nearest = nearestCtcssTone(hz)
   if (Math.abs(nearest - hz) <= 1) return `Listed as “${raw}”, which is no standard tone. The nearest is ${formatTone(nearest)} Hz.`

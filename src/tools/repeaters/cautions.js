@@ -1,15 +1,20 @@
 import { formatMHz } from '../format.js'
-import { explainUnreadTone } from './access.js'
+import { explainUnreadTone, unnamedAccess } from './access.js'
 import { channelOf, describeAccess, describeOffset, describeTone } from './channel.js'
 import { SOURCE_NAMES } from './listing.js'
 import { listingsOf } from './merge.js'
 import { formatOffset, inputDoubt, inputOf, isCrossBand, usualOffset } from './offsets.js'
 import { isInUnitedStates } from './position.js'
 
+function statesTone ({ toneHz, dcs, noTone, unreadTone }, repeater) {
+  const isAnswered = { tone: repeater.toneHz || repeater.dcs, 'DCS code': repeater.dcs }[unnamedAccess(unreadTone)]
+  return toneHz || dcs || noTone || (unreadTone && !isAnswered)
+}
+
 // A list that is silent on a setting does not disagree with one that gives it.
 const STATED = {
   offset: ({ offsetMHz }, repeater) => offsetMHz ? describeOffset({ offsetMHz }) + (inputDoubt({ ...repeater, offsetMHz }) ? ', doubtful' : '') : null,
-  tone: listing => listing.toneHz || listing.dcs || listing.noTone || listing.unreadTone ? describeTone(listing) : null,
+  tone: (listing, repeater) => statesTone(listing, repeater) ? describeTone(listing) : null,
   'color code': listing => listing.colorCode == null ? null : `CC ${listing.colorCode}`
 }
 

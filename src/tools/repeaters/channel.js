@@ -1,5 +1,5 @@
 import { judgeDial } from '../bands/verdict.js'
-import { readAccess } from './access.js'
+import { readAccess, unnamedAccess } from './access.js'
 import { readModes } from './modes.js'
 import { formatOffset, inputDoubt, inputOf } from './offsets.js'
 import { dcsOf, formatTone, isCtcssTone } from './tones.js'
@@ -56,7 +56,7 @@ export function describeOffset ({ offsetMHz, source }) {
 export function describeTone (repeater) {
   const { send, unreadTone } = sentAccess(repeater)
   if (send) return describeAccess(send)
-  if (unreadTone) return `Tone “${unreadTone}”?`
+  if (unreadTone) return unnamedAccess(unreadTone) ? `Unknown ${unnamedAccess(unreadTone)}` : `Tone “${unreadTone}”?`
   if (repeater.burstHz) return `${repeater.burstHz} Hz burst`
   return repeater.noTone ? 'No tone' : 'No tone listed'
 }

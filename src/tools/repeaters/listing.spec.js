@@ -102,6 +102,16 @@ describe('mergeDuplicates', () => {
     ])
   })
 
+  test('a duplicate with no offset does not hide a doubtful one', () => {
+    expect(channelOf(merge(fromHearham({ offset: 0 }), fromHearham({ offset: -600 }))[0]).transmitMHz).toBeNull()
+  })
+
+  test('one list’s DCS code answers the other’s missing one, and a tone does not', () => {
+    const withTone = encode => disagreementsOf(merge(fromArd({ toneMode: 'DTCS' }), fromHearham({ encode }))[0])
+    expect(withTone('D023')).toEqual([])
+    expect(withTone('100.0')[0].values.map(({ text }) => text)).toEqual(['Unknown DCS code', '100.0 Hz'])
+  })
+
   test('does not add FM to a digital repeater from a list that names no modes', () => {
     expect(merge(fromArd(), fromHearham({ mode: 'DMR', encode: 'CC2' }))).toMatchObject([{ mode: 'DMR', colorCode: 2 }])
   })

@@ -33,7 +33,8 @@ const bestBy = (group, score) => group.reduce((best, repeater) => score(repeater
 
 // Between two good values, a station on the air wins, then the list that dates its rows.
 const trust = repeater => (repeater.offAir ? 0 : 2) + (repeater.listedOn ? 1 : 0)
-const offsetScore = repeater => trust(repeater) + (inputDoubt(repeater) ? 0 : repeater.offsetMHz === usualOffset(repeater.outputMHz) ? 30 : repeater.offsetMHz ? 20 : 10)
+// Even a doubtful offset beats none: it shows that the station is not simplex.
+const offsetScore = repeater => trust(repeater) + (!repeater.offsetMHz ? 0 : inputDoubt(repeater) ? 10 : repeater.offsetMHz === usualOffset(repeater.outputMHz) ? 30 : 20)
 const toneScore = repeater => trust(repeater) + (repeater.toneHz || repeater.dcs ? 30 : repeater.noTone || repeater.burstHz ? 20 : repeater.unreadTone ? 10 : 0)
 
 const distinct = values => [...new Set(values)].filter(Boolean)
