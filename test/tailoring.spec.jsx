@@ -1,0 +1,59 @@
+import { TABS } from '../src/screens/home/Home/tabs'
+import { ROUTES } from '../src/screens/routes'
+import { CLASS_NAMES, LICENSE_CLASSES } from '../src/tools/classes'
+import { screen } from './app'
+import { describeWithOfficialData } from './sharedFiles'
+import { TOUR } from './tour'
+import { startTour, visit } from './walk'
+
+const GRIDS = ['FN31PR', 'CN87']
+const SET_CLASS = /Set your license class/
+const onTwoMeters = { none: SET_CLASS, T: 'Yours', G: 'Yours', E: 'Yours' }
+const savedRepeater = { ...onTwoMeters, FN31PR: '2.1 mi · 168° S', CN87: '2,463 mi · 80° E' }
+const nearHome = { ...onTwoMeters, FN31PR: 'Near FN31PR', CN87: 'Near CN87' }
+const presets = { none: '160 m', T: '80 m CW', G: '20 m phone', E: '20 m' }
+
+// What a stop must show for each class and grid. The others have nothing to tailor, and must only keep working.
+const SHOWS = {
+  Study: { none: /^2026–2030 pool/, T: /^2023–2027 pool/, G: /^2024–2028 pool/, E: /^2024–2028 pool/ },
+  BandPlan: { none: SET_CLASS, T: 'Needs Extra', G: 'Needs Extra', E: /^Yours/ },
+  GridTools: { FN31PR: '3,411 mi', CN87: '4,837 mi' },
+  Calculator: presets,
+  CoaxLoss: presets,
+  ContestClock: { none: SET_CLASS, FN31PR: 'Sunrise at FN31PR', CN87: 'Sunrise at CN87' },
+  FrequencyPlan: { none: SET_CLASS, T: 'Needs General', G: 'Yours', E: 'Yours' },
+  PlanEntryEditor: { none: SET_CLASS },
+  QsoEditor: { T: /Outside your Technician privileges/ },
+  Reference: { none: SET_CLASS, T: '§ 97.301(e)', G: '§ 97.301(d)', E: '§ 97.301(b)', CN87: /north of Line A/ },
+  Topic: { none: /^You may listen/, T: /^As a Technician/, G: /^As a General/, E: /^As an Extra/ },
+  Repeaters: nearHome,
+  RepeaterMap: nearHome,
+  SavedRepeaters: savedRepeater,
+  Repeater: savedRepeater,
+  RepeaterExport: { none: /No license class is set/ },
+  LookupResult: { FN31PR: '84 mi · 49° NE', CN87: '2,494 mi · 78° E' },
+  Propagation: { none: SET_CLASS, T: /80m CW only/, G: 'Yours: 30m, 20m', E: 'Yours: 30m, 20m', FN31PR: /at FN31PR now/, CN87: /at CN87 now/ },
+  OnTheAir: { none: SET_CLASS, T: 'Needs General', G: 'Needs Extra', E: 'Yours', FN31PR: '815 mi · 235° SW', CN87: '2,185 mi · 100° E' }
+}
+
+test('the tour has every screen', () => {
+  const names = TOUR.map(({ name }) => name)
+  expect([...ROUTES, ...TABS].map(({ name }) => name).filter(name => !names.includes(name))).toEqual([])
+  expect(Object.keys(SHOWS).filter(name => !names.includes(name))).toEqual([])
+})
+
+describeWithOfficialData('while it is open, each class and home grid is followed by', () => {
+  test.each(TOUR)('$name', async stop => {
+    const app = await startTour({ distanceUnit: 'mi' })
+    await visit(app, stop)
+    for (const licenseClass of LICENSE_CLASSES) {
+      for (const homeGrid of GRIDS) {
+        await app.changeSettings({ licenseClass, homeGrid, activePool: null })
+        const header = stop.route === 'Home' && `${CLASS_NAMES[licenseClass]} · ${homeGrid}`
+        for (const text of [header, SHOWS[stop.name]?.[licenseClass], SHOWS[stop.name]?.[homeGrid]].filter(Boolean)) await screen.findAllByText(text)
+        expect(screen.queryByText('Something went wrong')).toBeNull()
+        if (licenseClass !== 'none') expect(screen.queryByText(SET_CLASS)).toBeNull()
+      }
+    }
+  })
+})
