@@ -20,6 +20,7 @@ export function useForm (fields, { check, live } = {}) {
   const [wasSubmitted, setWasSubmitted] = useState(false)
   const { values, errors } = read(fields, typed, check)
   const isValid = Object.keys(errors).length === 0
+  const isEdited = name => typed[name] !== initial[name]
   const set = changes => setTyped(current => ({ ...current, ...changes }))
 
   return {
@@ -27,7 +28,8 @@ export function useForm (fields, { check, live } = {}) {
     // Only the fields that parse.
     values,
     isValid,
-    isDirty: Object.keys(typed).some(name => typed[name] !== initial[name]),
+    editedValues: Object.fromEntries(Object.entries(values).filter(([name]) => isEdited(name))),
+    isDirty: Object.keys(typed).some(isEdited),
     hasShownErrors: wasSubmitted && !isValid,
     set,
     field: name => ({

@@ -4,11 +4,8 @@ import { pickTextFile, shareTextFile } from '../../../platform/files'
 import { makeBackup, previewRestore, restoreBackup } from '../../../store/backup'
 import { LARGEST_BACKUP_MEGABYTES } from '../../../tools/backup/file'
 import { formatCount } from '../../../tools/format'
-import { Button, Inline, Notice, Screen, Section, Text, useAppBar, useFeedback } from '../../../ui'
+import { Button, Inline, nextFrame, Notice, Screen, Section, Text, useAppBar, useFeedback } from '../../../ui'
 import { RestorePreview } from './components/RestorePreview'
-
-// Years of data take a moment, so the spinner is drawn first.
-const nextFrame = () => new Promise(resolve => requestAnimationFrame(resolve))
 
 export default function BackupScreen ({ navigation }) {
   const dispatch = useDispatch()

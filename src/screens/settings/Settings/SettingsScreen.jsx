@@ -19,8 +19,11 @@ export default function SettingsScreen ({ navigation }) {
   // A new class moves the pool to the next license up, unless one is picked here.
   const activePool = pickedPool || (licenseClass === settings.licenseClass ? settings.activePool : null)
 
-  function save ({ pickedPool, ...values }) {
-    return dispatch(saveSettings({ ...values, activePool }))
+  // Only what was edited, since a restore may have changed the rest under this form. The speeds are valid as a pair.
+  function save ({ morseCharWpm, morseEffWpm }) {
+    const { pickedPool, ...edited } = form.editedValues
+    const speeds = (edited.morseCharWpm || edited.morseEffWpm) && { morseCharWpm, morseEffWpm }
+    return dispatch(saveSettings({ ...edited, ...speeds, activePool }))
   }
 
   return (

@@ -97,3 +97,19 @@ test('About credits the sources and says what is model-written', async () => {
   await press('About and credits')
   for (const credit of [/NCVEC Question Pool Committee/, /hearham\.com/, /N0NBH/, /W4GGJ/, /^Model-written/]) expect(screen.getByText(credit)).toBeOnTheScreen()
 })
+
+test('saving leaves alone what changed under the form', async () => {
+  const app = await startApp({ route: 'Settings' })
+  await type('Tone', '700')
+  await app.changeSettings({ callsign: 'K1ABC', homeGrid: 'FN31' })
+  await press('Save')
+  expect(settingsOf(app)).toMatchObject({ toneHz: 700, callsign: 'K1ABC', homeGrid: 'FN31' })
+})
+
+test('a new phone goes from the welcome straight to restoring', async () => {
+  const app = await startApp({ settings: null })
+  await press('Restore a backup instead')
+  expect(await screen.findByText('Choose a backup file')).toBeOnTheScreen()
+  await app.back()
+  expect(app.currentRoute().name).toBe('Study')
+})

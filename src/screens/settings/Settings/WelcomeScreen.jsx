@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux'
 import { saveSettings, selectSettings } from '../../../store/settings'
-import { FormScreen, Stack, Text, useForm } from '../../../ui'
+import { Button, FormScreen, Stack, Text, useFeedback, useForm } from '../../../ui'
 import { StationFields } from './components/StationFields'
 import { stationFields } from './stationForm'
 
@@ -8,6 +8,12 @@ export default function WelcomeScreen ({ navigation }) {
   const dispatch = useDispatch()
   const form = useForm(stationFields(useSelector(selectSettings)))
   const finish = station => dispatch(saveSettings({ ...station, welcomed: true }))
+  const { tryTo } = useFeedback()
+
+  async function goToRestore () {
+    if (await tryTo(finish)) navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: 'Backup' }] })
+  }
+
   return (
     <FormScreen form={form} onSave={finish} secondary={{ label: 'Skip', run: finish }} onDone={() => navigation.replace('Home')}>
       <Stack>
@@ -17,6 +23,7 @@ export default function WelcomeScreen ({ navigation }) {
         </Text>
       </Stack>
       <StationFields form={form} />
+      <Button kind="text" icon="file-restore-outline" label="Restore a backup instead" onPress={goToRestore} />
     </FormScreen>
   )
 }

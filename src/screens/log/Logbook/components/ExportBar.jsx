@@ -4,9 +4,7 @@ import { useSelector, useStore } from 'react-redux'
 import { shareTextFile } from '../../../../platform/files'
 import { logFileOf } from '../../../../store/log'
 import { selectSettings } from '../../../../store/settings'
-import { Button, Inline, Notice, Stack, Text, useFeedback } from '../../../../ui'
-
-const nextFrame = () => new Promise(resolve => requestAnimationFrame(resolve))
+import { Button, Inline, nextFrame, Notice, Stack, Text, useFeedback } from '../../../../ui'
 
 export function ExportBar ({ summary, isEmpty }) {
   const store = useStore()

@@ -1,0 +1,2 @@
+// Awaited before long work, so that its spinner is drawn first.
+export const nextFrame = () => new Promise(resolve => requestAnimationFrame(resolve))
