@@ -23,6 +23,11 @@ export function formatDistance (km, unit) {
 
 export const formatClock = seconds => `${Math.floor(seconds / 60)}:${twoDigits(Math.floor(seconds % 60))}`
 
+export function formatDuration (minutes) {
+  const whole = Math.round(minutes)
+  return whole < 60 ? `${whole} min` : `${formatNumber(Math.floor(whole / 60))} h ${whole % 60} min`
+}
+
 // Days are 'YYYY-MM-DD', which sorts as text.
 export function localDay (time) {
   const date = new Date(time)

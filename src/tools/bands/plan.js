@@ -103,9 +103,3 @@ export function readoutAt (mhz, { ownClass, shownClass, homeGrid }, askedMode) {
     cites: [...new Set(citedRows.flatMap(({ verdict }) => verdict.cite.split('; ')))].sort()
   }
 }
-
-// '97.305(c)(3)' as the rule reader wants it.
-export function ruleOf (cite) {
-  const [, id, paragraph] = cite.match(/^([\d.]+)(.*)$/)
-  return paragraph ? { id, paragraph } : { id }
-}

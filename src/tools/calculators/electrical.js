@@ -1,5 +1,6 @@
+import { formatDuration } from '../format.js'
 import { quantity } from './fields.js'
-import { figure, formatDuration } from './results.js'
+import { figure } from './results.js'
 
 const OHM_FIELDS = {
   V: quantity({ name: 'V', label: 'Voltage, V', unit: 'V', initial: '12' }),

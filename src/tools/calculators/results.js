@@ -24,8 +24,3 @@ export const ratio = (label, number, detail) => ({ label, text: `${formatFigure(
 export const inFeet = (label, feet) => figure(label, feet, 'ft', `${formatFeetAndInches(feet)} · ${formatFigure(feet * METERS_PER_FOOT)} m`)
 
 export const inMeters = (label, meters) => figure(label, meters, 'm', formatFeetAndInches(meters / METERS_PER_FOOT))
-
-export function formatDuration (minutes) {
-  const whole = Math.round(minutes)
-  return whole < 60 ? `${whole} min` : `${formatNumber(Math.floor(whole / 60))} h ${whole % 60} min`
-}

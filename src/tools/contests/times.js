@@ -1,5 +1,4 @@
-import { formatDuration } from '../calculators/results.js'
-import { formatCount, formatDay, localDay, twoDigits } from '../format.js'
+import { formatCount, formatDay, formatDuration, localDay, twoDigits } from '../format.js'
 
 export const MINUTE_MS = 60000
 const MINUTES_A_DAY = 24 * 60

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { useStyles } from '../../../../styles'
-import { readoutAt, ruleOf } from '../../../../tools/bands/plan'
+import { readoutAt } from '../../../../tools/bands/plan'
+import { readCitations } from '../../../../tools/reference/citations'
 import { formatPower } from '../../../../tools/bands/privileges'
 import { Icon, Inline, Notice, Panel, Stack, Tag, Text } from '../../../../ui'
 import { TapTarget } from '../../../../ui/radio/TapTarget'
@@ -56,7 +57,7 @@ export function Readout ({ tuner, view }) {
       {conditions.map(condition => <Condition key={condition.text} condition={condition} />)}
       <Inline gap={1.5} style={styles.cites}>
         {cites.map(cite => (
-          <TapTarget key={cite} label={`Read rule ${cite}`} onPress={() => navigation.navigate('RuleSection', ruleOf(cite))}>
+          <TapTarget key={cite} label={`Read rule ${cite}`} onPress={() => navigation.navigate('RuleSection', readCitations(cite)[0])}>
             <Text variant="bodySmall" color="primary" style={styles.link}>{`§${cite}`}</Text>
           </TapTarget>
         ))}
