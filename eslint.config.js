@@ -117,7 +117,7 @@ export default [
       ]
     }
   },
-  { files: ['src/**/*.web.{js,jsx}', 'preview/**', 'e2e/**'], languageOptions: { globals: globals.browser } },
+  { files: ['src/**/*.web.{js,jsx}', 'preview/**', 'e2e/**', 'bench/screens.js'], languageOptions: { globals: globals.browser } },
   { files: ['*.{js,cjs}', 'scripts/**', 'bench/**', 'e2e/**', ...TESTS], languageOptions: { globals: globals.node } },
   { files: ['bench/**'], languageOptions: { globals: { print: 'readonly', HermesInternal: 'readonly' } } },
   { files: TESTS, languageOptions: { globals: globals.jest } }

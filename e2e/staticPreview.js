@@ -1,10 +1,9 @@
 import fs from 'node:fs'
 import http from 'node:http'
 import path from 'node:path'
-import { after, before } from 'node:test'
 import { launchBrowser, openPreview } from './browser.js'
 
-// `npm run e2e` builds it first.
+// The npm scripts that use it build it first.
 const BUILD = 'dist/preview'
 const TYPES = { '.html': 'text/html', '.js': 'text/javascript' }
 
@@ -16,17 +15,13 @@ function serveFile (request, response) {
     : response.writeHead(200, { 'Content-Type': TYPES[path.extname(file)] ?? 'application/octet-stream' }).end(bytes))
 }
 
-// Serves the static preview to one browser for the calling test file. Gives openPreview, bound to both.
-export function serveStaticPreview () {
+// Gives { open, stop }, where `open` is openPreview on the static preview.
+export async function startStaticPreview () {
   const server = http.createServer(serveFile)
-  let browser
-  before(async () => {
-    await new Promise(resolve => server.listen(0, '127.0.0.1', resolve))
-    browser = await launchBrowser()
-  })
-  after(async () => {
-    await browser?.close()
-    server.close()
-  })
-  return options => openPreview(browser, { url: `http://127.0.0.1:${server.address().port}/`, ...options })
+  await new Promise(resolve => server.listen(0, '127.0.0.1', resolve))
+  const browser = await launchBrowser()
+  return {
+    open: options => openPreview(browser, { url: `http://127.0.0.1:${server.address().port}/`, ...options }),
+    stop: () => browser.close().then(() => server.close())
+  }
 }

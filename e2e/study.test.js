@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
-import { test } from 'node:test'
-import { serveStaticPreview } from './staticPreview.js'
+import { after, test } from 'node:test'
+import { startStaticPreview } from './staticPreview.js'
 
-const open = serveStaticPreview()
+const { open, stop: stopPreview } = await startStaticPreview()
+after(stopPreview)
 
 test('a new candidate studies, swipes a card and sits an exam, and finds it all after a restart', async () => {
   const app = await open({ settings: null })

@@ -1,15 +1,16 @@
 import assert from 'node:assert/strict'
-import { test } from 'node:test'
+import { after, test } from 'node:test'
 import axe from 'axe-core'
 import { TOUR } from '../test/tour.js'
-import { serveStaticPreview } from './staticPreview.js'
+import { startStaticPreview } from './staticPreview.js'
 import { restoreFixture, standInForProviders, visit } from './walk.js'
 
 const LOOKS = [
   { width: 390, scheme: 'light' },
   { width: 320, scheme: 'dark', fontScale: 2 }
 ]
-const open = serveStaticPreview()
+const { open, stop: stopPreview } = await startStaticPreview()
+after(stopPreview)
 
 async function seriousAccessFaults () {
   const { violations } = await window.axe.run({ resultTypes: ['violations'] })
