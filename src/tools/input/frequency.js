@@ -5,6 +5,8 @@ const MHZ_PER_UNIT = { hz: 1e-6, khz: 1e-3, mhz: 1, ghz: 1e3 }
 const LOWEST_BARE_KHZ = 1800
 const ALWAYS_KHZ_FROM = 100000
 const HIGHEST_MHZ = 3e6
+// The same mark twice. With two different ones, as in 1,296.1, the first groups thousands.
+const RADIO_DISPLAY = /^(\d+)([.,])(\d{3})\2(\d{1,3})$/
 
 const toWholeHz = mhz => Math.round(mhz * 1e6) / 1e6
 
@@ -14,7 +16,7 @@ export function parseFrequency (typed) {
   if (!text) return { error: 'Enter a frequency in MHz' }
   const unit = text.match(/[kmg]?hz$/i)?.[0].toLowerCase()
   const digits = text.slice(0, text.length - (unit?.length ?? 0)).trim()
-  const readings = numberReadings(unit ? digits : digits.replace(/^(\d+)[.,](\d{3})[.,](\d{1,3})$/, '$1.$2$3'))
+  const readings = numberReadings(unit ? digits : digits.replace(RADIO_DISPLAY, '$1.$3$4'))
     .map(number => toWholeHz(number * MHZ_PER_UNIT[unit ?? 'mhz']))
   if (readings.length === 0) return { error: `“${text}” is not a frequency` }
 

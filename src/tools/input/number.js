@@ -1,5 +1,5 @@
 const PLAIN = /^[+-]?(\d+\.?\d*|\.\d+)$/
-const DECIMAL_COMMA = /^[+-]?\d*,\d+$/
+const DECIMAL_COMMA = /^[+-]?(\d+,\d*|,\d+)$/
 const GROUPED_WITH_COMMAS = /^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/
 const GROUPED_WITH_POINTS = /^[+-]?[1-9]\d{0,2}(\.\d{3})+,\d+$/
 const GROUPED_WITH_SPACES = /^[+-]?\d{1,3}(\s\d{3})+([.,]\d*)?$/
