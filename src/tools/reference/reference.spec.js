@@ -13,7 +13,7 @@ const first = query => search(query).results[0]
 const unresolved = text => readCitations(text).filter(({ id, paragraph }) => !findSection(id) || (paragraph && !citedPassage(findSection(id), paragraph))).map(formatCitation)
 
 describe('search over the topics', () => {
-  test.each([['qrz', 'q-codes'], ['Q-Codes', 'q-codes'], ['  ZULU ', 'phonetics'], ['rst', 'rst'], ['net', 'nets'], ['QTH?', 'q-codes'], ['ctcss', 'repeaters']])('%s finds %s first', (query, id) => {
+  test.each([['qrz', 'q-codes'], ['Q-Codes', 'q-codes'], ['qcodes', 'q-codes'], ['  ZULU ', 'phonetics'], ['rst', 'rst'], ['net', 'nets'], ['QTH?', 'q-codes'], ['ctcss', 'repeaters']])('%s finds %s first', (query, id) => {
     expect(first(query).id).toBe(id)
   })
 
@@ -26,6 +26,11 @@ describe('search over the topics', () => {
 
   test.each(['', '  ', '§', 'zulu xylophone', '97.999'])('"%s" finds nothing', query => {
     expect(search(query).results).toEqual([])
+  })
+
+  test.each([['70cm offset', '70 cm'], ['1.25m offset', '1.25 m'], ['offset 6 meters', '6 m'], ['23-centimeter offset', '23 cm']])('%s looks for the band %s', (query, band) => {
+    expect(search(query).terms).toEqual([band, 'offset'])
+    expect(first(query).id).toBe('repeaters')
   })
 
   test('gives each result once, whatever is typed', () => {
@@ -63,6 +68,7 @@ describeWithOfficialData('with Part 97', () => {
     ['47 CFR 97.113', '97.113', undefined],
     ['97.113 music', '97.113', '(a)(4)'],
     ['97.113(z)', '97.113', undefined],
+    ['97,113', '97.113', undefined],
     ['97.1', '97.1', undefined],
     ['97.29', '97.27-97.29', undefined],
     ['third-party', '97.115', undefined],

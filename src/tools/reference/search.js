@@ -4,14 +4,23 @@ import { citedPassage, findSection, passagesOf, SECTIONS } from './rules.js'
 import { TOPICS } from './topics.js'
 
 const WORD_CHARACTER = /[a-z0-9]/
+const BAND = /\b(\d+(?:\.\d+)?)[\s-]*(centi|c)?m(?:eters?)?\b/g
 // Against at most 1 for how well the text matches.
 const TITLE_WEIGHT = 2
 
 // The rules write "call sign" and "third party", and cite with a space after the §.
-const termsOf = query => searchTerms(foldForSearch(query)
+const wordsOf = folded => searchTerms(folded
   .replace(/\bcallsign/g, 'call sign')
+  .replace(/\bq(?=code|signal)/g, 'q ')
   .replace(/([a-z]{3})-(?=[a-z]{3})/g, '$1 ')
   .replace(/[§"?!]|[.,;:](?=\s|$)/g, ' '))
+
+// A band is one term, spelled as the texts spell it: "60m" and "60 meters" are both "60 m".
+function termsOf (query) {
+  const folded = foldForSearch(query)
+  const bands = [...folded.matchAll(BAND)].map(([, length, centi = '']) => `${length} ${centi.charAt(0)}m`)
+  return [...new Set(bands), ...wordsOf(folded.replace(BAND, ' '))]
+}
 
 function entryOf (kind, { id, label, title }, summary, passages) {
   const texts = passages.map(({ text }) => foldForSearch(text))
@@ -86,7 +95,8 @@ const citedResults = (entries, query, terms) => readCitations(query).flatMap(({ 
 // The index is built by the first search.
 export function createReferenceSearch () {
   let entries
-  return query => {
+  return typed => {
+    const query = typed.replace(/\b97,(?=\d)/g, '97.')
     const terms = termsOf(query)
     if (terms.length === 0) return { terms, results: [] }
     entries ??= [
