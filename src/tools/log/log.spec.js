@@ -82,7 +82,8 @@ describe('ADIF', () => {
 
   test.each([
     ['FT4', 'MFSK', 'FT4'], ['JS8', 'MFSK', 'JS8'], ['USB', 'SSB', 'USB'], ['DMR', 'DIGITALVOICE', 'DMR'], ['C4FM', 'DIGITALVOICE', 'C4FM'],
-    ['D-STAR', 'DIGITALVOICE', 'DSTAR'], ['PSK31', 'PSK', 'PSK31'], ['SSB', 'SSB', undefined], ['cw', 'CW', undefined]
+    ['D-STAR', 'DIGITALVOICE', 'DSTAR'], ['PSK31', 'PSK', 'PSK31'], ['SSB', 'SSB', undefined], ['cw', 'CW', undefined],
+    ['P25', 'DIGITALVOICE', 'P25'], ['FT2', 'MFSK', 'FT2']
   ])('%s is mode %s, submode %s', (name, mode, submode) => {
     const [record] = exported({ mode: name })
     expect([record.mode, record.submode]).toEqual([mode, submode])

@@ -4,11 +4,14 @@ export const COMMON_MODES = ['SSB', 'FM', 'CW', 'FT8', 'FT4', 'DMR']
 
 const OTHER_NAMES = { FUSION: 'C4FM', YSF: 'C4FM', PACKET: 'PKT', APRS: 'PKT', NFM: 'FM', JS8CALL: 'JS8', BPSK31: 'PSK31', PACTOR: 'PAC', DV: 'DIGITALVOICE' }
 
+// On the air, but missing from the tables of ADIF 3.1.4, whose SUBMODE may hold any text.
+const UNLISTED_SUBMODES = { DIGITALVOICE: ['P25', 'NXDN'], MFSK: ['FT2'] }
+
 const spelling = name => name.toUpperCase().replace(/[\s-]/g, '')
 
 const ADIF_MODES = new Map(Object.entries(submodesByMode).flatMap(([mode, submodes]) => [
   [spelling(mode), { mode }],
-  ...submodes.map(submode => [spelling(submode), { mode, submode }])
+  ...[...submodes, ...UNLISTED_SUBMODES[mode] ?? []].map(submode => [spelling(submode), { mode, submode }])
 ]))
 
 // The { mode, submode } under which ADIF 3.1.4 files a mode as hams write it, or undefined.
