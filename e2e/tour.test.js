@@ -7,6 +7,7 @@ import { restoreFixture, standInForProviders, visit } from './walk.js'
 
 const LOOKS = [
   { width: 390, scheme: 'light' },
+  { width: 820, scheme: 'dark' },
   { width: 320, scheme: 'dark', fontScale: 2 }
 ]
 const { open, stop: stopPreview } = await startStaticPreview()
@@ -48,5 +49,17 @@ for (const look of LOOKS) {
       faults.push(...found.map(fault => `${stop.name}: ${fault}`))
     }
     assert.deepEqual(faults, [])
+  })
+}
+
+for (const width of [320, 390, 820, 1280]) {
+  test(`all five tabs are in view at ${width} wide`, async () => {
+    const { page } = await open({ width })
+    await page.getByRole('tab', { name: 'Live' }).waitFor()
+    const isUnderItsMiddle = tabs => tabs.map(tab => {
+      const { x, y, width: across, height } = tab.getBoundingClientRect()
+      return tab.contains(document.elementFromPoint(x + across / 2, y + height / 2))
+    })
+    assert.deepEqual(await page.getByRole('tab').evaluateAll(isUnderItsMiddle), Array(5).fill(true))
   })
 }

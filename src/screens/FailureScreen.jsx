@@ -1,12 +1,24 @@
+import { ErrorBoundary } from 'react-error-boundary'
 import { AppBar, EmptyState, Screen } from '../ui'
 
-export function FailureScreen ({ message, onRetry }) {
+function Failure ({ message, onRetry }) {
+  return (
+    <Screen>
+      <EmptyState icon="alert-circle-outline" title="Something went wrong" message={`${message}\n\nWhat you saved is still on this phone.`} action={{ label: 'Try again', onPress: onRetry }} />
+    </Screen>
+  )
+}
+
+export function FailureScreen (props) {
   return (
     <>
       <AppBar title="Ham Radio Toolkit" />
-      <Screen>
-        <EmptyState icon="alert-circle-outline" title="Something went wrong" message={`${message}\n\nWhat you saved is still on this phone.`} action={{ label: 'Try again', onPress: onRetry }} />
-      </Screen>
+      <Failure {...props} />
     </>
   )
 }
+
+// A navigator's `screenLayout`: one broken screen leaves the others, and Backup, within reach.
+export const guardScreen = ({ children }) => (
+  <ErrorBoundary fallbackRender={({ error, resetErrorBoundary }) => <Failure message={error.message} onRetry={resetErrorBoundary} />}>{children}</ErrorBoundary>
+)

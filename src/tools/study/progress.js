@@ -1,8 +1,8 @@
 import { sumOf } from '../collections.js'
 
-export const STREAK_TO_CLEAR = 2
+const STREAK_TO_CLEAR = 2
 export const NO_PROGRESS = { recorded: 0, byQuestion: {} }
-export const UNSEEN = { attempts: 0, correct: 0, streak: 0, isMissed: false }
+const UNSEEN = { attempts: 0, correct: 0, streak: 0, isMissed: false }
 
 // A question left blank in an exam is missed, but was not answered.
 export function withAttempts (progress, attempts) {

@@ -2,6 +2,7 @@ import { createMaterialTopTabNavigator } from '@react-navigation/material-top-ta
 import { useWindowDimensions } from 'react-native'
 import { useStyles, useTheme } from '../../../styles'
 import { Icon, useContentInsets } from '../../../ui'
+import { guardScreen } from '../../FailureScreen'
 import { DamageNotice } from './components/DamageNotice'
 import { StationHeader } from './components/StationHeader'
 import { TABS } from './tabs'
@@ -20,18 +21,17 @@ export default function HomeScreen () {
     tabBarScrollEnabled: mustScroll,
     tabBarActiveTintColor: colors.onAppBar,
     tabBarInactiveTintColor: colors.onAppBarMuted,
-    tabBarStyle: [styles.tabBar, { paddingLeft, paddingRight }],
+    tabBarStyle: [styles.tabBar, { marginLeft: paddingLeft, marginRight: paddingRight }],
     tabBarItemStyle: mustScroll ? styles.scrollingTab : styles.tab,
     tabBarLabelStyle: styles.tabLabel,
-    tabBarIndicatorStyle: styles.indicator,
-    tabBarIndicatorContainerStyle: { left: paddingLeft }
+    tabBarIndicatorStyle: styles.indicator
   }
 
   return (
     <>
       <StationHeader />
       <DamageNotice />
-      <Tabs.Navigator screenOptions={screenOptions}>
+      <Tabs.Navigator style={styles.behindTabs} screenLayout={guardScreen} screenOptions={screenOptions}>
         {TABS.map(({ name, icon, load }) => (
           <Tabs.Screen key={name} name={name} getComponent={() => load().default} options={{ tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} /> }} />
         ))}
@@ -41,7 +41,8 @@ export default function HomeScreen () {
 }
 
 const stylesFor = ({ colors, fonts }) => ({
-  tabBar: { backgroundColor: colors.appBar },
+  behindTabs: { backgroundColor: colors.appBar },
+  tabBar: { backgroundColor: colors.appBar, elevation: 0, shadowOpacity: 0, borderBottomWidth: 0 },
   tab: { paddingHorizontal: 0, paddingTop: 4, paddingBottom: 8 },
   scrollingTab: { width: 'auto', paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
   tabLabel: { ...fonts.labelMedium, letterSpacing: 0, margin: 0 },

@@ -1,5 +1,5 @@
 import { formatCount } from '../../../tools/format'
-import { missedAmong, standingOf, STREAK_TO_CLEAR } from '../../../tools/study/progress'
+import { missedAmong, standingOf } from '../../../tools/study/progress'
 import { Button, EmptyState, Inline, ListScreen, Stack, Text } from '../../../ui'
 import { QuestionRow } from '../components/QuestionRow'
 import { studyScreen, useProgress, useStudy } from '../components/StudyScope'
@@ -13,7 +13,7 @@ export default studyScreen(function MissedScreen ({ navigation }) {
   const header = missed.length > 0 && (
     <Stack padded gap={1.5} style={{ paddingTop: 16 }}>
       <Text role="heading" variant="headlineSmall">{formatCount(missed.length, 'missed question')}</Text>
-      <Text variant="bodyMedium" muted>A question leaves this list once you get it right {STREAK_TO_CLEAR} times in a row.</Text>
+      <Text variant="bodyMedium" muted>A question leaves this list once you get it right twice in a row.</Text>
       <Inline>
         <Button grow icon="play" label="Review" onPress={() => navigation.navigate('Round', { missed: true })} />
         <Button grow kind="outlined" label="As flashcards" onPress={() => navigation.navigate('Flashcards', { filter: 'missed' })} />
