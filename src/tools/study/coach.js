@@ -12,7 +12,9 @@ const READY_CHANCE = 0.9
 // "Ready" must hold even if the forecast is this many standard deviations too kind, and after a night's forgetting.
 const READY_MARGIN = 1.5
 const READY_LASTS_DAYS = 0.5
-const DAYS_LEFT_WITH_NO_DATE = 21
+// With no date the plan aims at three weeks from the first answer, and from then on at a few days ahead.
+const UNDATED = { days: 21, fewestDays: 5, mostAnswers: 100 }
+const MOST_ANSWERS_A_DAY = 300
 const BEST_GROUPS = 3
 
 const answersUntilEvidence = ({ answers, gradedAnswers }) => Math.max(0, Math.ceil(ANSWERS_FOR_EVIDENCE - gradedAnswers - (answers - gradedAnswers) / CARDS_PER_ANSWER))
@@ -28,7 +30,7 @@ export function createCoach ({ questions, passMark, examAt = null, attempts = []
   let target = null
 
   const isExamAhead = at => examAt !== null && examAt >= at
-  const daysLeft = at => isExamAhead(at) ? (examAt - at) / DAY_MS : DAYS_LEFT_WITH_NO_DATE
+  const daysLeft = (at, held = beliefs) => isExamAhead(at) ? (examAt - at) / DAY_MS : Math.max(UNDATED.fewestDays, UNDATED.days - studyDay(held, at))
   const forecastAt = (at, daysLater = 0) => forecastGroups(pool, beliefs, studyDay(beliefs, at) + daysLater)
 
   function record (attempt) {
@@ -49,13 +51,13 @@ export function createCoach ({ questions, passMark, examAt = null, attempts = []
     const { start } = localDayOf(now)
     if (target?.start !== start) {
       const morning = diary.morningOf(now)
-      const day = studyDay(morning, start)
-      const { groupMeans } = forecastGroups(pool, morning, day + daysLeft(start))
-      target = { start, answers: dailyAnswers(pool, morning, { day, daysLeft: daysLeft(start), groupMeans, passMark }) }
+      const answers = dailyAnswers(pool, morning, studyDay(morning, start), daysLeft(start, morning), passMark)
+      target = { start, answers: Math.min(answers, isExamAhead(start) ? MOST_ANSWERS_A_DAY : UNDATED.mostAnswers) }
     }
     return target.answers
   }
 
+  // A group's `pointsToGain` is the part of its one exam question that is expected to be lost.
   function outlook (now) {
     const hasEvidence = answersUntilEvidence(beliefs) === 0
     const today = forecastAt(now)

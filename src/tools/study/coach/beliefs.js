@@ -1,15 +1,14 @@
 import { advanceClock, NEW_CLOCK } from './clock.js'
 import { MEMORY } from './fitted.js'
-import { addRecallSlopes, afterShowing, recallOn, UNSEEN } from './memory.js'
-import { correctTraits, GUESS, KNOWLEDGE, loosenTraits, newTraits, SLIP } from './traits.js'
+import { afterShowing, earlyFading, lateFading, recallOn, UNSEEN } from './memory.js'
+import { copyTraits, correctTraits, KNOWLEDGE, loosenTraits, newTraits } from './traits.js'
 
 // People mark a card "known" on seeing an answer that they could not have picked, and the other way round.
 const SELF_MARKED = { guess: 0.55, slip: 0.15, weight: 0.25 }
-// A long record says plenty about the traits, so past this point only a sample corrects them. That keeps opening quick.
-const FULLY_WEIGHED_ANSWERS = 2500
-const SAMPLING_STEP = 13
-const LOOSEN_EVERY = 100
-const LOOSEN_SHARE = 0.002
+// A long record says plenty about the traits, so an ever thinner sample of it corrects them. That keeps opening quick.
+const isSampled = answers => answers <= 1500 || answers % (answers <= 3000 ? 3 : 29) === 0
+const LONG_BREAK_DAYS = 5
+const LOOSENING_DAYS = 200
 const SKIP_HABIT_KEPT = 0.97
 
 export function newBeliefs (pool) {
@@ -27,7 +26,10 @@ export function newBeliefs (pool) {
   }
 }
 
-export const copyBeliefs = beliefs => ({ ...beliefs, memories: beliefs.memories.slice(), groups: beliefs.groups.slice(), subelements: beliefs.subelements.slice() })
+export function copyBeliefs (beliefs) {
+  const { traits, memories, groups, subelements } = beliefs
+  return { ...beliefs, traits: copyTraits(traits), memories: memories.slice(), groups: groups.slice(), subelements: subelements.slice() }
+}
 
 // The odds that a question of this group was known before study, leaving its own answers aside.
 export function topicOdds (pool, beliefs, group) {
@@ -40,15 +42,26 @@ export function knownChance (memory, traits, odds) {
   return known / (known + (memory.headStart === 1 ? traits.guess : 1))
 }
 
-// Adds `scale` times the slope of the chance of a right answer to each trait's place in `slopes`.
-export function addAnswerSlopes (slopes, memory, traits, day, known, recall, scale) {
-  const span = 1 - traits.slip - traits.guess
+export const rightChance = ({ slip, guess }, known, recall) => 1 - slip - (1 - slip - guess) * (1 - known) * (1 - recall)
+
+// How the chance of a right answer changes with each trait, in the order of TRAIT_PRIORS.
+export function answerSlopes (memory, traits, day, known, recall) {
   const unsure = (1 - known) * (1 - recall)
-  const knowledgeSlope = scale * span * known * unsure
-  addRecallSlopes(slopes, memory, day, scale * span * unsure * recall)
-  slopes[GUESS] += traits.guessSlope * (scale * unsure - memory.headStart * knowledgeSlope / traits.guess)
-  slopes[SLIP] -= scale * traits.slipSlope * (1 - unsure)
-  slopes[KNOWLEDGE] += knowledgeSlope
+  const atStake = (1 - traits.slip - traits.guess) * unsure
+  const byRecall = atStake * recall
+  const byKnowledge = atStake * known
+  const gap = day - memory.lastDay
+  return [
+    byRecall,
+    byRecall * earlyFading(memory, gap),
+    byRecall * lateFading(memory, gap),
+    byRecall * memory.logPractice,
+    byRecall * memory.streak,
+    byRecall * memory.surprise,
+    traits.guessSlope * (unsure - memory.headStart * byKnowledge / traits.guess),
+    traits.slipSlope * (unsure - 1),
+    byKnowledge
+  ]
 }
 
 function correctTopic (topic, slope, error, variance) {
@@ -59,14 +72,12 @@ function correctTopic (topic, slope, error, variance) {
 function correctCandidate (pool, beliefs, entry, { known, recall, error, noise }) {
   const { traits, groups, subelements } = beliefs
   const { subelement } = pool.groups[entry.group]
-  const slopes = traits.means.map(() => 0)
-  addAnswerSlopes(slopes, beliefs.memories[entry.index], traits, beliefs.clock.day, known, recall, 1)
+  const slopes = answerSlopes(beliefs.memories[entry.index], traits, beliefs.clock.day, known, recall)
   const slope = slopes[KNOWLEDGE]
   const variance = noise + slope * slope * (groups[entry.group].variance + subelements[subelement].variance)
   beliefs.traits = correctTraits(traits, slopes, error, variance)
   groups[entry.group] = correctTopic(groups[entry.group], slope, error, variance)
   subelements[subelement] = correctTopic(subelements[subelement], slope, error, variance)
-  if (beliefs.answers % LOOSEN_EVERY === 0) beliefs.traits = loosenTraits(beliefs.traits, LOOSEN_SHARE)
 }
 
 // Someone who says "I don't know" instead of guessing has fewer lucky answers. An exam offers no such button.
@@ -78,7 +89,9 @@ function guessRate (beliefs, source) {
 }
 
 export function learnFromAttempt (pool, beliefs, entry, { correct, skipped, source, at }) {
+  const lastDay = beliefs.clock.day
   const { day } = beliefs.clock = advanceClock(beliefs.clock, at)
+  if (day - lastDay > LONG_BREAK_DAYS) beliefs.traits = loosenTraits(beliefs.traits, 1 - Math.exp((lastDay - day) / LOOSENING_DAYS))
   const { traits } = beliefs
   const memory = beliefs.memories[entry.index]
   const isGraded = source !== 'flash'
@@ -93,9 +106,9 @@ export function learnFromAttempt (pool, beliefs, entry, { correct, skipped, sour
     beliefs.skips = SKIP_HABIT_KEPT * beliefs.skips + (skipped ? 1 : 0)
     beliefs.wrongGuesses = Math.max(1, SKIP_HABIT_KEPT * beliefs.wrongGuesses + (skipped ? 0 : 1))
   }
-  if (beliefs.answers <= FULLY_WEIGHED_ANSWERS || beliefs.answers % SAMPLING_STEP === 0) {
+  if (isSampled(beliefs.answers)) {
     const known = knownChance(memory, traits, topicOdds(pool, beliefs, entry.group))
-    const forecast = 1 - slip - (1 - slip - guess) * (1 - known) * (1 - recall)
+    const forecast = rightChance({ slip, guess }, known, recall)
     const noise = forecast * (1 - forecast) / (isGraded ? 1 : SELF_MARKED.weight)
     correctCandidate(pool, beliefs, entry, { known, recall, error: (isRight ? 1 : 0) - forecast, noise })
   }

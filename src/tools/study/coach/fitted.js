@@ -2,44 +2,40 @@
 
 // What is assumed of a new candidate, as [mean, standard deviation] in log-odds. Their answers move each of these.
 export const TRAIT_PRIORS = {
-  recall: [1.92, 0.69],
-  earlyFading: [-0.021, 0.2],
-  lateFading: [-0.89, 0.28],
-  practice: [0.66, 0.49],
-  streak: [0.53, 0.53],
-  surprise: [0.61, 0.75],
-  headStart: [-0.075, 0.2],
-  guess: [-1.02, 0.83],
-  slip: [-2.82, 0.56],
-  knowledge: [-0.86, 0.9]
+  recall: [1.5, 1],
+  earlyFading: [-0.24, 0.28],
+  lateFading: [-0.74, 0.13],
+  practice: [0.78, 0.49],
+  streak: [0.38, 0.46],
+  surprise: [1.1, 0.74],
+  guess: [-0.75, 0.72],
+  slip: [-2.5, 0.75],
+  knowledge: [-0.76, 0.9]
 }
 
 export const MEMORY = {
-  shortestGap: 0.025,
-  lateGap: 0.47,
-  streakDelay: 0.15,
-  practiceDelay: 0.18,
-  streakSoft: 2.78,
-  provenKept: 0.11,
-  provenShare: 0.42,
-  massedCredit: 0.21,
-  spacedGap: 0.19,
-  streakKept: 0.26,
-  surpriseKept: 0.58,
-  subelementSpread: 0.85,
+  shortestGap: 0.02, // the early stage of forgetting begins here,
+  provenShare: 0.1, // or later by this share of the gap that the question has survived
+  provenKept: 0.13, // the share of that gap which outlives a lapse
+  lateGap: 0.75, // the late stage begins here,
+  streakDelay: 0.11, // or later with a streak
+  practiceDelay: 0.1, // and with practice
+  spacedGap: 0.1, // a repeat after this gap is half spaced
+  massedCredit: 0.23, // the practice that an immediate repeat gives
+  streakSoft: 4.3, // at this length a streak grows half as fast
+  streakKept: 0.26, // the share of a streak that outlives a lapse
+  surpriseKept: 0.76, // the weight of older surprises at each answer
+  subelementSpread: 0.85, // how much prior knowledge differs by topic, in log-odds
   groupSpread: 0.55
 }
 
 export const CHOICE = {
-  horizon: 2,
-  nearExam: 5.5,
-  worthPower: 1.7,
-  fadedPower: 0.2,
-  leastGain: 0.01,
-  streakPenalty: 0.45,
-  surprisePenalty: 0.25,
+  horizon: 1.8, // the gain is measured at the exam, or this far ahead if that is sooner
+  nearExam: 5.5, // with this long to go, the weights marked "far" apply by half
+  worthPower: 1.5, // above 1, since a question of a large group may never repay its reviews
+  leastGain: 0.015,
   sameSittingPenalty: 0.6,
-  fadedFloor: 0.01,
-  unseenPenalty: 0.7,
-  probing: 60
+  streakPenalty: 0.6, // far
+  unseenPenalty: 0.5, // far
+  probing: 150 // far
 }

@@ -1,5 +1,5 @@
 import { MEMORY } from './fitted.js'
-import { EARLY_FADING, HEAD_START, LATE_FADING, PRACTICE, RECALL, STREAK, SURPRISE } from './traits.js'
+import { EARLY_FADING, LATE_FADING, PRACTICE, RECALL, STREAK, SURPRISE } from './traits.js'
 
 // A question was either known before study began, or is recalled from the times that its answer was shown.
 // This is what its answers so far say about both. A memory is never changed, only replaced.
@@ -10,49 +10,42 @@ export const UNSEEN = {
   streak: 0, // spaced recalls since the last lapse
   surprise: 0, // how much better than forecast its recent answers were
   provenGap: 0, // the gap that it has lately survived
+  earlyDelay: 1,
+  lateDelay: 1,
   headStart: 0, // 1 when its first answer was right
   knownRatio: 1 // how much likelier its answers are if it was known all along
 }
 
 const MOST_KNOWN_RATIO = 1000
 
-const earlyFading = (memory, gap) => Math.log((gap + MEMORY.shortestGap + MEMORY.provenShare * memory.provenGap) / (1 + MEMORY.provenShare * memory.provenGap))
-const lateFading = (memory, gap) => Math.log(1 + gap / (MEMORY.lateGap * (1 + MEMORY.streakDelay * memory.streak * memory.streak + MEMORY.practiceDelay * (memory.practice - 1))))
+// Forgetting has two stages. Both begin later for a question that has lasted before.
+export const earlyFading = (memory, gap) => Math.log((gap + memory.earlyDelay) / (1 + memory.earlyDelay))
+export const lateFading = (memory, gap) => Math.log(1 + gap / memory.lateDelay)
 
 export function recallOn (memory, means, day) {
   if (memory === UNSEEN) return 0
   const gap = day - memory.lastDay
   const logOdds = means[RECALL] + means[EARLY_FADING] * earlyFading(memory, gap) + means[LATE_FADING] * lateFading(memory, gap) +
-    means[PRACTICE] * memory.logPractice + means[STREAK] * memory.streak + means[SURPRISE] * memory.surprise + means[HEAD_START] * memory.headStart
+    means[PRACTICE] * memory.logPractice + means[STREAK] * memory.streak + means[SURPRISE] * memory.surprise
   return 1 / (1 + Math.exp(-logOdds))
-}
-
-// Adds `scale` times the slope of the log-odds of recall to each trait's place in `slopes`.
-export function addRecallSlopes (slopes, memory, day, scale) {
-  if (memory === UNSEEN) return
-  const gap = day - memory.lastDay
-  slopes[RECALL] += scale
-  slopes[EARLY_FADING] += scale * earlyFading(memory, gap)
-  slopes[LATE_FADING] += scale * lateFading(memory, gap)
-  slopes[PRACTICE] += scale * memory.logPractice
-  slopes[STREAK] += scale * memory.streak
-  slopes[SURPRISE] += scale * memory.surprise
-  slopes[HEAD_START] += scale * memory.headStart
 }
 
 // `recall` was the forecast, and `recalled` is the chance, given the answer, that it came from memory.
 export function afterShowing (memory, day, recall, recalled, knownRatio, headStart) {
-  const isFirst = memory === UNSEEN
-  const gap = isFirst ? 0 : day - memory.lastDay
+  const gap = memory === UNSEEN ? 0 : day - memory.lastDay
   const spacing = gap / (gap + MEMORY.spacedGap)
-  const practice = isFirst ? 1 : memory.practice + MEMORY.massedCredit + (1 - MEMORY.massedCredit) * spacing
+  const practice = memory === UNSEEN ? 1 : memory.practice + spacing + MEMORY.massedCredit * (1 - spacing)
+  const streak = recalled * (memory.streak + spacing / (1 + memory.streak / MEMORY.streakSoft)) + (1 - recalled) * MEMORY.streakKept * memory.streak
+  const provenGap = recalled * (gap > memory.provenGap ? gap : memory.provenGap) + (1 - recalled) * MEMORY.provenKept * (gap + memory.provenGap)
   return {
     lastDay: day,
     practice,
     logPractice: Math.log(practice),
-    streak: recalled * (memory.streak + spacing / (1 + memory.streak / MEMORY.streakSoft)) + (1 - recalled) * MEMORY.streakKept * memory.streak,
+    streak,
     surprise: MEMORY.surpriseKept * memory.surprise + recalled - recall,
-    provenGap: recalled * (gap > memory.provenGap ? gap : memory.provenGap) + (1 - recalled) * MEMORY.provenKept * (gap + memory.provenGap),
+    provenGap,
+    earlyDelay: MEMORY.shortestGap + MEMORY.provenShare * provenGap,
+    lateDelay: MEMORY.lateGap * (1 + MEMORY.streakDelay * streak * streak + MEMORY.practiceDelay * (practice - 1)),
     headStart,
     knownRatio: knownRatio < MOST_KNOWN_RATIO ? knownRatio : MOST_KNOWN_RATIO
   }

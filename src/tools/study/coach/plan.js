@@ -1,10 +1,10 @@
 import { knownChance, topicOdds } from './beliefs.js'
-import { chanceOfPassing } from './forecast.js'
+import { chanceOfPassing, forecastGroups } from './forecast.js'
 import { afterPlannedShowing, recallOn } from './memory.js'
 
 const AIMED_CHANCE = 0.95
 const FEWEST_A_DAY = 10
-const MOST_A_DAY = 300
+const ROUNDED_TO = 5
 const SAMPLED_QUESTIONS = 60
 const MOST_SHOWINGS = 5
 
@@ -45,8 +45,9 @@ function possibleSteps (pool, beliefs, day, daysLeft) {
   return steps.sort((a, b) => b.gain / b.answers - a.gain / a.answers)
 }
 
-// The answers a day that should bring the pass chance to AIMED_CHANCE, from the group means expected with no more study.
-export function dailyAnswers (pool, beliefs, { day, daysLeft, groupMeans, passMark }) {
+// The answers a day that should bring the pass chance to AIMED_CHANCE.
+export function dailyAnswers (pool, beliefs, day, daysLeft, passMark) {
+  const { groupMeans } = forecastGroups(pool, beliefs, day + daysLeft)
   let shortfall = neededShare(groupMeans.length, passMark) - groupMeans.reduce((sum, mean) => sum + mean, 0) / groupMeans.length
   let answers = 0
   for (const step of possibleSteps(pool, beliefs, day, daysLeft)) {
@@ -54,6 +55,6 @@ export function dailyAnswers (pool, beliefs, { day, daysLeft, groupMeans, passMa
     shortfall -= step.gain
     answers += step.answers
   }
-  const perDay = Math.ceil(answers / Math.max(1, Math.floor(daysLeft)) / 5) * 5
-  return Math.min(MOST_A_DAY, Math.max(FEWEST_A_DAY, perDay))
+  const perDay = answers / Math.max(1, Math.floor(daysLeft))
+  return Math.max(FEWEST_A_DAY, Math.ceil(perDay / ROUNDED_TO) * ROUNDED_TO)
 }

@@ -1,11 +1,13 @@
-import { addAnswerSlopes, knownChance, topicOdds } from './beliefs.js'
+import { answerSlopes, knownChance, rightChance, topicOdds } from './beliefs.js'
 import { CHOICE } from './fitted.js'
 import { forecastGroups } from './forecast.js'
 import { afterShowing, recallOn, UNSEEN } from './memory.js'
-import { covarianceWith, dot } from './traits.js'
+import { covarianceWith, dot, KNOWLEDGE } from './traits.js'
 
 const SHORTEST_HORIZON = 0.1
 const SITTING_DAYS = 0.1
+// Probing eases off in a topic with this many times fewer unknown questions than is usual for the candidate.
+const SPARED_LEAD = 1.3
 
 // The recall expected on `aimDay` if the question is asked on `day`, over a right answer and a wrong one.
 function recallIfAsked (memory, { means, guess }, recall, day, aimDay) {
@@ -21,10 +23,9 @@ function doubtRemover (pool, beliefs, day, aimDay) {
   const { slopes, doubt } = forecastGroups(pool, beliefs, aimDay)
   const pull = covarianceWith(traits, slopes)
   return (memory, known, recall) => {
-    addAnswerSlopes(slopes.fill(0), memory, traits, day, known, recall, 1)
-    const wrong = traits.slip + (1 - traits.slip - traits.guess) * (1 - known) * (1 - recall)
-    const effect = dot(slopes, pull) / doubt
-    return effect * effect / (wrong * (1 - wrong))
+    const right = rightChance(traits, known, recall)
+    const effect = dot(answerSlopes(memory, traits, day, known, recall), pull) / doubt
+    return effect * effect / (right * (1 - right))
   }
 }
 
@@ -41,20 +42,21 @@ export function rankQuestions (pool, beliefs, day, daysLeft) {
   function reviewGain (memory, recall) {
     const gain = recallIfAsked(memory, traits, recall, day, aimDay) - recallOn(memory, traits.means, aimDay)
     const freshness = SITTING_DAYS / (SITTING_DAYS + day - memory.lastDay)
-    const settled = CHOICE.streakPenalty * memory.streak + CHOICE.surprisePenalty * memory.surprise
-    return (Math.max(gain, 0) + CHOICE.leastGain) * (1 + CHOICE.fadedFloor - recall) ** CHOICE.fadedPower * Math.exp(-far * settled - CHOICE.sameSittingPenalty * freshness)
+    return (Math.max(gain, 0) + CHOICE.leastGain) * Math.exp(-far * CHOICE.streakPenalty * memory.streak - CHOICE.sameSittingPenalty * freshness)
   }
 
+  const usualOdds = Math.exp(traits.means[KNOWLEDGE])
   const usefulness = []
   pool.groups.forEach(({ entries }, group) => {
     const odds = topicOdds(pool, beliefs, group)
+    const probing = far * CHOICE.probing * Math.min(1, SPARED_LEAD * (1 + usualOdds) / (1 + odds)) ** 2
     const weight = (pool.entries.length / pool.groups.length / entries.length) ** CHOICE.worthPower
     for (let place = 0; place < entries.length; place++) {
       const memory = memories[entries[place].index]
       const known = knownChance(memory, traits, odds)
       const recall = recallOn(memory, traits.means, day)
       const gain = memory === UNSEEN ? unseenGain : reviewGain(memory, recall)
-      usefulness.push(weight * (1 - known) * gain + far * CHOICE.probing * doubtRemoved(memory, known, recall))
+      usefulness.push(weight * (1 - known) * gain + probing * doubtRemoved(memory, known, recall))
     }
   })
   return usefulness

@@ -1,7 +1,7 @@
 import { TRAIT_PRIORS } from './fitted.js'
 
 // Places in the list of traits, in the order of TRAIT_PRIORS.
-export const [RECALL, EARLY_FADING, LATE_FADING, PRACTICE, STREAK, SURPRISE, HEAD_START, GUESS, SLIP, KNOWLEDGE] = Object.keys(TRAIT_PRIORS).map((_, place) => place)
+export const [RECALL, EARLY_FADING, LATE_FADING, PRACTICE, STREAK, SURPRISE, GUESS, SLIP, KNOWLEDGE] = Object.keys(TRAIT_PRIORS).map((_, place) => place)
 
 const BLIND_GUESS = 0.22
 const BEST_GUESS = 0.65
@@ -41,21 +41,24 @@ export function dot (left, right) {
 export const covarianceWith = (traits, slopes) => traits.covariance.map(row => dot(row, slopes))
 
 // One step of an extended Kalman filter. `noise` is the variance that the answer would have with the traits known.
+// The covariance is changed in place, for speed.
 export function correctTraits (traits, slopes, error, noise) {
   const pull = covarianceWith(traits, slopes)
   const variance = noise + dot(slopes, pull)
   const means = traits.means.slice()
-  const covariance = traits.covariance.map((oldRow, place) => {
+  const { covariance } = traits
+  for (let place = means.length - 1; place >= 0; place--) {
     const gain = pull[place] / variance
-    const row = oldRow.slice()
-    for (let column = row.length - 1; column >= 0; column--) row[column] -= gain * pull[column]
+    const row = covariance[place]
+    for (let column = place; column >= 0; column--) covariance[column][place] = row[column] -= gain * pull[column]
     means[place] += gain * error
-    return row
-  })
+  }
   return describeTraits(means, covariance)
 }
 
-// People change, and study elsewhere: a share of what was learned about them gives way to the doubt held at the start.
+export const copyTraits = traits => ({ ...traits, covariance: traits.covariance.map(row => row.slice()) })
+
+// Over a break people change, and study elsewhere: part of the first doubt about them returns.
 export function loosenTraits (traits, share) {
   const start = newTraits().covariance
   return { ...traits, covariance: traits.covariance.map((row, place) => row.map((value, column) => value + share * (start[place][column] - value))) }
