@@ -26,10 +26,12 @@ test('band, mode and "I can work it" narrow the list and say by how much', async
   expect(listedParks()).toHaveLength(4)
 })
 
-test('"I can work it" asks for a class when none is set', async () => {
-  await open({})
-  await press('I can work it', 'checkbox')
-  expect(screen.getByText(/Set your license class to see/)).toBeOnTheScreen()
+test('with no class or grid they are asked for once, and not on every spot', async () => {
+  const app = await open({})
+  await screen.findByText('4 activations')
+  expect(screen.getAllByText(/Set your/)).toHaveLength(1)
+  await press('Settings')
+  expect(app.currentRoute().name).toBe('Settings')
 })
 
 test('a tap logs the contact with its park, at the time of the tap', async () => {

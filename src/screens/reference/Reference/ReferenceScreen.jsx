@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useMemo, useRef, useState } from 'react'
+import { useMemo, useState } from 'react'
 import { formatCount } from '../../../tools/format'
 import { SECTIONS } from '../../../tools/reference/rules'
 import { createReferenceSearch } from '../../../tools/reference/search'
@@ -17,11 +17,6 @@ export default function ReferenceScreen () {
   const [query, setQuery] = useState('')
   const { terms, results } = useMemo(() => search(query), [search, query])
   const isSearching = terms.length > 0
-  const listRef = useRef(null)
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [query])
 
   function open ({ kind, id, place, paragraph, isCited }) {
     navigation.navigate(kind === 'topic' ? 'Topic' : 'RuleSection', isCited ? { id, paragraph } : { id, place, terms })
@@ -35,7 +30,7 @@ export default function ReferenceScreen () {
   )
   return (
     <ListScreen
-      listRef={listRef}
+      resetKey={query}
       top={<Stack padded><SearchField label="Search rules and topics" onSearch={setQuery} /></Stack>}
       header={isSearching ? resultsHeader : <ContentsHeader onOpen={open} />}
       footer={isSearching ? null : <ContentsFooter />}

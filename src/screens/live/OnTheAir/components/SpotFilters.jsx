@@ -1,13 +1,10 @@
-import { useNavigation } from '@react-navigation/native'
 import { spotFilterChoices } from '../../../../tools/live/tailoring'
-import { Chip, ChoiceChips, Inline, Notice, Stack, Text } from '../../../../ui'
-import { useStation } from '../../../../ui/radio/useStation'
+import { Chip, ChoiceChips, Inline, Stack, Text } from '../../../../ui'
+import { StationPrompt } from '../../../../ui/radio/StationPrompt'
 
 const optionsOf = (values, anyLabel) => [{ value: '', label: anyLabel }, ...values.map(value => ({ value, label: value }))]
 
 export function SpotFilters ({ spots, filters, onChange, summary }) {
-  const navigation = useNavigation()
-  const { licenseClass } = useStation()
   const { bands, modes } = spotFilterChoices(spots, filters)
   const filter = name => ({ value: filters[name], onChange: value => onChange({ ...filters, [name]: value }) })
   return (
@@ -18,9 +15,7 @@ export function SpotFilters ({ spots, filters, onChange, summary }) {
         <Chip label="I can work it" selected={filters.workableOnly} onPress={() => onChange({ ...filters, workableOnly: !filters.workableOnly })} />
         <Text variant="bodyMedium" muted>{summary}</Text>
       </Inline>
-      {filters.workableOnly && licenseClass === 'none' && (
-        <Notice action={{ label: 'Settings', onPress: () => navigation.navigate('Settings') }}>Set your license class to see what you can work.</Notice>
-      )}
+      <StationPrompt forClass="what you can work" forGrid="how far it is" />
     </Stack>
   )
 }

@@ -4,9 +4,11 @@ import { Inline, Row, Tag, Text } from '../../../../ui'
 import { DialLabel } from '../../../../ui/live/DialLabel'
 import { DistanceLabel } from '../../../../ui/radio/DistanceLabel'
 import { PrivilegeBadge } from '../../../../ui/radio/PrivilegeBadge'
+import { useStation } from '../../../../ui/radio/useStation'
 
 export function SpotRow ({ spot, now }) {
   const navigation = useNavigation()
+  const { licenseClass, homeGrid } = useStation()
   return (
     <Row accessibilityHint="Logs a contact" onPress={() => navigation.navigate('QsoEditor', { draft: draftFromSpot(spot) })}>
       <Inline spread>
@@ -17,8 +19,8 @@ export function SpotRow ({ spot, now }) {
       <Text variant="bodyMedium" muted>{[spot.parkRef, spot.parkName].filter(Boolean).join(' · ')}</Text>
       <Inline>
         {spot.hasLeft && <Tag tone="caution" icon="power" label="QRT: off the air" />}
-        <PrivilegeBadge plain mhz={spot.mhz} mode={spot.mode} />
-        <DistanceLabel plain grid={spot.grid} />
+        {licenseClass !== 'none' && <PrivilegeBadge plain mhz={spot.mhz} mode={spot.mode} />}
+        {Boolean(homeGrid) && <DistanceLabel plain grid={spot.grid} />}
       </Inline>
     </Row>
   )

@@ -5,6 +5,7 @@ import { shareTextFile } from '../../../../platform/files'
 import { logFileOf } from '../../../../store/log'
 import { selectSettings } from '../../../../store/settings'
 import { Button, Inline, nextFrame, Notice, Stack, Text, useFeedback } from '../../../../ui'
+import { StationPrompt } from '../../../../ui/radio/StationPrompt'
 
 export function ExportBar ({ summary, isEmpty }) {
   const store = useStore()
@@ -34,6 +35,7 @@ export function ExportBar ({ summary, isEmpty }) {
       {!isEmpty && !callsign && (
         <Notice action={{ label: 'Set it', onPress: () => navigation.navigate('Settings') }}>POTA and QRZ need your callsign in an export.</Notice>
       )}
+      {!isEmpty && Boolean(callsign) && <StationPrompt forGrid="distances" />}
     </Stack>
   )
 }

@@ -4,9 +4,12 @@ import { gridCenter } from '../../../../tools/geo/grid'
 import { Inline, Row, Text } from '../../../../ui'
 import { DialLabel } from '../../../../ui/live/DialLabel'
 import { DistanceLabel } from '../../../../ui/radio/DistanceLabel'
+import { useStation } from '../../../../ui/radio/useStation'
 
 export function QsoRow ({ qso }) {
   const navigation = useNavigation()
+  const { homeGrid } = useStation()
+  const myGrid = qso.myGrid ?? homeGrid
   const remarks = [qso.parkRef, qso.notes].filter(Boolean).join(' · ')
   return (
     <Row onPress={() => navigation.navigate('QsoEditor', { id: qso.id })}>
@@ -16,7 +19,7 @@ export function QsoRow ({ qso }) {
       </Inline>
       <Inline spread>
         <DialLabel mhz={qso.freqMHz} band={qso.band} mode={qso.mode} />
-        <DistanceLabel plain grid={qso.grid} from={qso.myGrid && gridCenter(qso.myGrid)} />
+        {Boolean(myGrid) && <DistanceLabel plain grid={qso.grid} from={gridCenter(myGrid)} />}
       </Inline>
       {remarks !== '' && <Text variant="bodyMedium" muted numberOfLines={1}>{remarks}</Text>}
     </Row>

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { formatDay } from '../../../../tools/format'
 import { formatCitation } from '../../../../tools/reference/citations'
 import { ownRules } from '../../../../tools/reference/ownRules'
 import { PART_97 } from '../../../../tools/reference/rules'
 import { TOPICS } from '../../../../tools/reference/topics'
-import { Notice, Section, Stack, Text } from '../../../../ui'
+import { Section, Stack, Text } from '../../../../ui'
+import { StationPrompt } from '../../../../ui/radio/StationPrompt'
 import { useStation } from '../../../../ui/radio/useStation'
 import { NoRuleText } from '../../components/NoRuleText'
 import { ReferenceRow } from './ReferenceRow'
@@ -34,16 +34,11 @@ export function ContentsHeader ({ onOpen }) {
 export const ContentsFooter = () => <Stack padded>{PART_97.notes.map(note => <Text key={note} variant="bodySmall" muted>{note}</Text>)}</Stack>
 
 function OwnRules ({ onOpen }) {
-  const navigation = useNavigation()
   const station = useStation()
   const rules = useMemo(() => ownRules(station), [station])
   return (
     <Section flush title="Your privileges">
-      {station.licenseClass === 'none' && (
-        <Stack padded>
-          <Notice action={{ label: 'Open Settings', onPress: () => navigation.navigate('Settings') }}>Set your license class to go straight to your own bands in the rules.</Notice>
-        </Stack>
-      )}
+      <StationPrompt padded forClass="your own bands in the rules" />
       {rules.map(({ id, paragraph, title, note }) => (
         <ReferenceRow key={id + paragraph} item={{ kind: 'rule', isCited: true, id, paragraph, label: formatCitation({ id }), title, excerpt: note }} onOpen={onOpen} />
       ))}

@@ -2,6 +2,7 @@ import { useMemo } from 'react'
 import { usePlans } from '../../../../store/emergency'
 import { describeEntry } from '../../../../tools/emergency/plans'
 import { EmptyState, Icon, IconButton, ListScreen, Row, Text, useAppBar, WhenReady } from '../../../../ui'
+import { StationPrompt } from '../../../../ui/radio/StationPrompt'
 import { EntryBadges } from './components/EntryBadges'
 
 export default function FrequencyPlanScreen ({ navigation, route: { params: { id } } }) {
@@ -18,12 +19,13 @@ export default function FrequencyPlanScreen ({ navigation, route: { params: { id
       {plan && (
         <ListScreen
           data={plan.entries}
+          header={plan.entries.length > 0 && <StationPrompt padded forClass="where you may transmit" />}
           add={{ label: 'Add a frequency', onPress: () => edit() }}
           empty={<EmptyState icon="sine-wave" title="No frequencies yet" message="Tap + to add a net, a simplex channel, or one that you only listen to, like weather radio." />}
           renderItem={({ item }) => (
             <Row title={item.label} right={<Icon name="chevron-right" />} onPress={() => edit(item)}>
               <Text variant="mono">{describeEntry(item)}</Text>
-              <EntryBadges entry={item} />
+              <EntryBadges inRow entry={item} />
             </Row>
           )}
         />

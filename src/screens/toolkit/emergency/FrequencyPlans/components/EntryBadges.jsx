@@ -1,12 +1,17 @@
 import { isListenOnly } from '../../../../../tools/emergency/plans'
 import { Inline, Tag } from '../../../../../ui'
 import { PrivilegeBadge } from '../../../../../ui/radio/PrivilegeBadge'
+import { useStation } from '../../../../../ui/radio/useStation'
 
-export function EntryBadges ({ entry }) {
+// `inRow` for a tappable row. With no class it has no badge, which could not open Settings from there.
+export function EntryBadges ({ entry, inRow }) {
+  const { licenseClass } = useStation()
+  const listenOnly = isListenOnly(entry)
+  if (inRow && licenseClass === 'none' && !listenOnly) return null
   return (
     <Inline>
-      {isListenOnly(entry) && <Tag tone="caution" label="Listen only" />}
-      <PrivilegeBadge plain mhz={entry.freqMHz} mode={entry.mode} />
+      {listenOnly && <Tag tone="caution" label="Listen only" />}
+      <PrivilegeBadge plain={inRow} mhz={entry.freqMHz} mode={entry.mode} />
     </Inline>
   )
 }

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native'
+import { Notice } from '../feedback/Notice'
+import { Stack } from '../layout/Boxes'
+import { useStation } from './useStation'
+
+// One offer of Settings for whatever a screen lacks. `forClass` and `forGrid` end the sentence "Set your … to see".
+export function StationPrompt ({ forClass, forGrid, padded }) {
+  const navigation = useNavigation()
+  const { licenseClass, homeGrid } = useStation()
+  const lacks = [
+    forClass && licenseClass === 'none' && { setting: 'license class', gain: forClass },
+    forGrid && !homeGrid && { setting: 'home grid', gain: forGrid }
+  ].filter(Boolean)
+  if (lacks.length === 0) return null
+  return (
+    <Stack padded={padded}>
+      <Notice action={{ label: 'Settings', onPress: () => navigation.navigate('Settings') }}>
+        Set your {lacks.map(({ setting }) => setting).join(' and ')} to see {lacks.map(({ gain }) => gain).join(', and ')}.
+      </Notice>
+    </Stack>
+  )
+}
