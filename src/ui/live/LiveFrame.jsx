@@ -1,10 +1,12 @@
+import { ActivityIndicator, View } from 'react-native'
+import { TOUCH_TARGET, useTheme } from '../../styles'
 import { formatLocalTime } from '../../tools/format'
-import { Button } from '../controls/Button'
+import { IconButton } from '../controls/IconButton'
 import { Text } from '../display/Text'
 import { EmptyState } from '../feedback/EmptyState'
 import { Notice } from '../feedback/Notice'
 import { Loading } from '../feedback/WhenReady'
-import { Inline, Stack } from '../layout/Boxes'
+import { Stack } from '../layout/Boxes'
 
 const CAUSES = {
   timeout: source => `${source} did not answer within 10 seconds.`,
@@ -13,16 +15,19 @@ const CAUSES = {
 
 const causeOf = ({ failure, source }) => [CAUSES[failure?.kind]?.(source), failure?.detail].filter(Boolean).join(' ')
 
-function Stamp ({ live: { payload, fetchedAt, credit, failure, isLoading, refresh } }) {
-  if (!payload) return <Text variant="bodySmall" muted>{credit}</Text>
+function Stamp ({ live: { payload, fetchedAt, credit, isLoading, refresh } }) {
+  const { colors } = useTheme()
+  if (!payload) return <Text variant="bodySmall" muted style={STYLES.credit}>{credit}</Text>
   return (
-    <Inline spread style={STYLES.stamp}>
-      <Stack gap={0} style={STYLES.words}>
+    <View style={STYLES.stamp}>
+      <View style={STYLES.words}>
         <Text variant="bodySmall" muted>Last updated {formatLocalTime(fetchedAt)} local</Text>
         <Text variant="bodySmall" muted>{credit}</Text>
-      </Stack>
-      <Button kind="text" icon="refresh" label={failure ? 'Retry' : 'Refresh'} busy={isLoading} onPress={refresh} />
-    </Inline>
+      </View>
+      {isLoading
+        ? <ActivityIndicator aria-label="Refreshing" color={colors.primary} style={STYLES.spinner} />
+        : <IconButton icon="refresh" color="primary" label="Refresh" onPress={refresh} />}
+    </View>
   )
 }
 
@@ -34,19 +39,25 @@ export function LiveFrame ({ live, refusalAction, children }) {
   const isRefused = failure?.kind === 'refused'
   const showsSaved = Boolean(payload && failure) && failure.kind !== 'canceled'
   const cause = causeOf(live)
+  const retry = { label: 'Retry', onPress: refresh }
   return (
     <Stack gap={1.5}>
       {isRefused && <Notice tone="bad" action={refusalAction}>Sign-in refused by lookup service</Notice>}
-      {showsSaved && <Notice tone="caution" icon="cloud-off-outline">Offline – showing saved data</Notice>}
+      {showsSaved && <Notice tone="caution" icon="cloud-off-outline" action={isRefused ? undefined : retry}>Offline – showing saved data</Notice>}
       {(isRefused || showsSaved) && cause !== '' && <Text variant="bodySmall" muted>{cause}</Text>}
       {payload && children?.(payload)}
       {!payload && isLoading && <Loading />}
       {!payload && !isLoading && !isRefused && (
-        <EmptyState icon="cloud-off-outline" title="No saved data yet – connect to load" message={cause} action={{ label: 'Retry', onPress: refresh }} />
+        <EmptyState icon="cloud-off-outline" title="No saved data yet – connect to load" message={cause} action={retry} />
       )}
       <Stamp live={live} />
     </Stack>
   )
 }
 
-const STYLES = { stamp: { justifyContent: 'flex-end' }, words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 } }
+const STYLES = {
+  stamp: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1 },
+  credit: { textAlign: 'center' },
+  spinner: { width: TOUCH_TARGET, height: TOUCH_TARGET }
+}

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 import { selectSettings } from '../../../store/settings'
 import { parseCall } from '../../../tools/input'
 import { CALLBOOK_NAMES } from '../../../tools/live/callbooks'
-import { Button, CallField, ChoiceChips, Screen, Text, useForm } from '../../../ui'
+import { Button, CallField, ChoiceChips, EmptyState, Screen, useForm } from '../../../ui'
 import { LookupResult } from './components/LookupResult'
 
 export default function CallLookupScreen ({ route }) {
@@ -29,11 +29,14 @@ function CallLookup ({ givenCall }) {
     setAsked({ call: form.values.call, count: asked.count + 1 })
   }
 
-  // The refusal is taken down, since it will not be about the new password.
+  // The result is taken down, since it will not be about the new account.
   function changeAccount () {
     setAsked({ ...asked, call: null })
     navigation.navigate('LookupAccount')
   }
+
+  const addAccount = { label: 'Add a worldwide account', onPress: changeAccount }
+  const worldwideAction = hasAccount ? { label: `Ask ${CALLBOOK_NAMES[worldwideService]}`, onPress: () => setReach('worldwide') } : addAccount
 
   return (
     <Screen>
@@ -49,8 +52,15 @@ function CallLookup ({ givenCall }) {
       )}
       <Button icon="magnify" label="Look up" onPress={lookUp} />
       {asked.call
-        ? <LookupResult key={asked.count} call={asked.call} provider={provider} onUseUs={() => setReach('us')} onChangeAccount={changeAccount} />
-        : <Text variant="bodyMedium" muted>US calls need no account.{!hasAccount && ' For the rest of the world, add your QRZ.com or HamQTH account in Settings.'}</Text>}
+        ? <LookupResult key={asked.count} call={asked.call} provider={provider} onUseUs={() => setReach('us')} worldwideAction={worldwideAction} onChangeAccount={changeAccount} />
+        : (
+            <EmptyState
+              icon="account-search-outline"
+              title="Who is that station?"
+              message={`US calls need no account.${hasAccount ? '' : ' The rest of the world needs your own at QRZ.com or HamQTH.com.'}`}
+              action={!hasAccount && { kind: 'text', ...addAccount }}
+            />
+          )}
     </Screen>
   )
 }

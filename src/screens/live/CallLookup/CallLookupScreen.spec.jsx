@@ -1,6 +1,7 @@
 import { act, choose, press, screen, startApp, type, waitFor } from '../../../../test/app'
 import { disk } from '../../../../test/fakes/asyncStorage'
 import { keychain } from '../../../../test/fakes/keychain'
+import { setOnline } from '../../../../test/fakes/netinfo'
 import { answerWith, PROVIDER_URLS, requests } from '../../../../test/network'
 import { ACCOUNT, callookReply, SESSION } from '../../../../test/providerReplies'
 
@@ -55,6 +56,25 @@ test('an unknown call has no record, but UPDATING is not that', async () => {
   await lookUp('K1ABC')
   expect(await screen.findByText(/loading today’s FCC data/)).toBeOnTheScreen()
   expect(screen.queryByText(/No record/)).toBeNull()
+})
+
+test('a call that the US does not list leads to an account, and then to its record', async () => {
+  await open({ call: 'DL1ABC' })
+  await screen.findByText('No record for DL1ABC')
+  await press('Add a worldwide account')
+  await enterAccount('QRZ.com', ACCOUNT.password)
+  await press('Look up')
+  await press('Ask QRZ.com')
+  expect(await screen.findByText('Jürgen Beispiel')).toBeOnTheScreen()
+})
+
+test('a call that could not be looked up can still be logged', async () => {
+  setOnline(false)
+  await open({ call: 'K1ABC' })
+  await screen.findByText('No saved data yet – connect to load')
+  await press('Log contact')
+  expect(screen.getByLabelText('Callsign')).toHaveDisplayValue('K1ABC')
+  expect(screen.getByLabelText('Their grid')).toHaveDisplayValue('')
 })
 
 test('a bad call is named and not sent', async () => {

@@ -7,11 +7,13 @@ import { Button, Panel, Text } from '../../../../ui'
 import { LiveFrame } from '../../../../ui/live/LiveFrame'
 import { StationCard } from './StationCard'
 
-export function LookupResult ({ call, provider, onUseUs, onChangeAccount }) {
+export function LookupResult ({ call, provider, onUseUs, worldwideAction, onChangeAccount }) {
   const navigation = useNavigation()
   const { credentialsRef } = useSelector(selectSettings)
   const isUs = provider === 'callook'
   const live = useLive(provider, isUs ? { call } : { call, credentialsRef })
+  const logContact = () => navigation.navigate('QsoEditor', { draft: draftFromStation(call, live.payload?.station) })
+  const logButton = <Button kind="tonal" icon="notebook-plus-outline" label="Log contact" onPress={logContact} />
 
   return (
     <>
@@ -24,14 +26,18 @@ export function LookupResult ({ call, provider, onUseUs, onChangeAccount }) {
                   <Panel gap={0.5}>
                     <Text variant="titleLarge">No record for {call}</Text>
                     <Text variant="bodyMedium" muted>Check the spelling.{isUs && ' This source lists US licenses only.'}</Text>
+                    {isUs && <Button kind="text" style={STYLES.link} {...worldwideAction} />}
                   </Panel>
                 )}
             {Boolean(notice) && <Text variant="bodySmall" muted>{live.source} says: {notice}</Text>}
-            <Button kind="tonal" icon="notebook-plus-outline" label="Log contact" onPress={() => navigation.navigate('QsoEditor', { draft: draftFromStation(call, station) })} />
+            {logButton}
           </>
         )}
       </LiveFrame>
       {live.failure?.kind === 'refused' && <Button kind="outlined" label="Enter the password again" onPress={onChangeAccount} />}
+      {!live.payload && !live.isLoading && logButton}
     </>
   )
 }
+
+const STYLES = { link: { alignSelf: 'flex-start', paddingHorizontal: 0 } }

@@ -1,70 +1,74 @@
-import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
-import { useStyles } from '../../../../styles'
+import { useStyles, useTheme } from '../../../../styles'
 import { gridCenter } from '../../../../tools/geo/grid'
 import { isDaylight } from '../../../../tools/geo/sun'
 import { usableBandsIn } from '../../../../tools/live/tailoring'
-import { Inline, Notice, Section, Tag, Text, useNow } from '../../../../ui'
+import { Icon, Inline, Section, Stack, Text, useNow } from '../../../../ui'
+import { StationPrompt } from '../../../../ui/radio/StationPrompt'
 import { useStation } from '../../../../ui/radio/useStation'
 
-const PERIODS = { day: 'Day', night: 'Night' }
+const PERIODS = { day: { name: 'Day', icon: 'white-balance-sunny' }, night: { name: 'Night', icon: 'weather-night' } }
+const RATING_TONES = { Good: 'good', Fair: 'caution', Poor: 'bad' }
 
 export function BandConditions ({ conditions }) {
-  const navigation = useNavigation()
+  const styles = useStyles(stylesFor)
   const station = useStation()
   const now = useNow(60000)
   const periodNow = station.homeGrid && (isDaylight(gridCenter(station.homeGrid), now) ? 'day' : 'night')
   const hasClass = station.licenseClass !== 'none'
-  const toSettings = { label: 'Settings', onPress: () => navigation.navigate('Settings') }
 
   return (
     <Section title="Band conditions">
-      {periodNow
-        ? <Notice icon={periodNow === 'day' ? 'white-balance-sunny' : 'weather-night'}>It is {periodNow} at {station.homeGrid} now.</Notice>
-        : <Notice action={toSettings}>Set your grid to see whether it is day or night there.</Notice>}
-      {!hasClass && <Notice action={toSettings}>Set your license class to see which bands are yours.</Notice>}
+      {Boolean(periodNow) && (
+        <View style={styles.withIcon}>
+          <Icon name={PERIODS[periodNow].icon} size={20} color="tertiary" />
+          <Text variant="bodyMedium" style={styles.words}>It is {periodNow} at {station.homeGrid} now.</Text>
+        </View>
+      )}
       <View>
         {conditions.map(ratings => (
-          <GroupRow key={ratings.group} ratings={ratings} periodNow={periodNow} usableBands={hasClass ? usableBandsIn(ratings.group, station) : null} />
+          <Inline key={ratings.group} style={styles.row}>
+            <BandGroup group={ratings.group} usableBands={hasClass ? usableBandsIn(ratings.group, station) : null} />
+            <View style={styles.ratings}>
+              {Object.keys(PERIODS).map(period => <Rating key={period} ratings={ratings} period={period} isNow={period === periodNow} />)}
+            </View>
+          </Inline>
         ))}
       </View>
+      <StationPrompt forClass="which bands are yours" forGrid="whether it is day or night" />
     </Section>
   )
 }
 
-function GroupRow ({ ratings, periodNow, usableBands }) {
+function BandGroup ({ group, usableBands }) {
   const styles = useStyles(stylesFor)
   return (
-    <View style={styles.row}>
-      <Inline spread>
-        <Text variant="monoBold">{ratings.group.replace('-', '–')}</Text>
-        <Inline gap={0.5}>
-          {Object.entries(PERIODS).map(([period, name]) => {
-            const isNow = period === periodNow
-            const label = isNow ? `${name} (now)` : name
-            const rating = ratings[period] ?? 'No report'
-            return (
-              <View key={period} accessible role="group" aria-label={`${ratings.group}, ${label}: ${rating}`} style={[styles.cell, isNow && styles.now]}>
-                <Text variant="bodySmall" color={isNow ? 'onPrimaryContainer' : 'onSurfaceVariant'}>{label}</Text>
-                <Text variant="titleMedium" color={isNow ? 'onPrimaryContainer' : 'onSurface'}>{rating}</Text>
-              </View>
-            )
-          })}
-        </Inline>
-      </Inline>
-      {usableBands && (
-        <Inline>
-          {usableBands.length > 0
-            ? <Tag tone="good" icon="check-circle" label={`Yours: ${usableBands.join(', ')}`} />
-            : <Tag tone="closed" icon="lock-outline" label="Not for your class" />}
-        </Inline>
-      )}
+    <Stack gap={0} style={styles.group}>
+      <Text variant="monoBold">{group.replace('-', '–')}</Text>
+      {usableBands && <Text variant="bodySmall" muted>{usableBands.length > 0 ? `Yours: ${usableBands.join(', ')}` : 'Not for your class'}</Text>}
+    </Stack>
+  )
+}
+
+function Rating ({ ratings, period, isNow }) {
+  const styles = useStyles(stylesFor)
+  const { background, text } = useTheme().tones[RATING_TONES[ratings[period]] ?? 'closed']
+  const label = isNow ? `${PERIODS[period].name} (now)` : PERIODS[period].name
+  const rating = ratings[period] ?? 'No report'
+  return (
+    <View accessible role="group" aria-label={`${ratings.group}, ${label}: ${rating}`} style={[styles.cell, { backgroundColor: background, borderColor: isNow ? text : background }]}>
+      <Text variant="bodySmall" style={[styles.centered, { color: text }]}>{label}</Text>
+      <Text variant="titleMedium" style={[styles.centered, { color: text }]}>{rating}</Text>
     </View>
   )
 }
 
-const stylesFor = ({ colors, space, radius }) => ({
-  row: { gap: space(0.5), paddingVertical: space(1), borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
-  cell: { minWidth: space(11), alignItems: 'center', paddingHorizontal: space(1), paddingVertical: space(0.25), borderRadius: radius },
-  now: { backgroundColor: colors.primaryContainer }
+const stylesFor = ({ colors, space, radius, fontScale }) => ({
+  withIcon: { flexDirection: 'row', alignItems: 'center', gap: space(1) },
+  words: { flex: 1 },
+  row: { paddingVertical: space(1), borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
+  group: { flexGrow: 1, flexShrink: 1, flexBasis: 100 * fontScale },
+  ratings: { flexGrow: 1, flexShrink: 1, flexBasis: 170 * fontScale, flexDirection: 'row', gap: space(0.75) },
+  cell: { flex: 1, justifyContent: 'center', paddingVertical: space(0.25), borderRadius: radius, borderWidth: 2 },
+  centered: { textAlign: 'center' }
 })
