@@ -1,7 +1,10 @@
 import { EMERGENCY_ROUTES } from './emergency/routes'
 
+// From iOS 26 a swipe anywhere goes back, which would take drags from the dial.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false }
+
 export const TOOLKIT_ROUTES = [
-  { name: 'BandPlan', title: 'Band plan', menu: { icon: 'tune-variant', description: 'Where your class may transmit, in which modes and at what power' }, load: () => require('./BandPlan/BandPlanScreen') },
+  { name: 'BandPlan', title: 'Band plan', options: EDGE_SWIPE_ONLY, menu: { icon: 'tune-variant', description: 'Where your class may transmit, in which modes and at what power' }, load: () => require('./BandPlan/BandPlanScreen') },
   { name: 'GridTools', title: 'Grid tools', menu: { icon: 'earth', description: 'Your grid, and the distance and bearing to another' }, load: () => require('./GridTools/GridToolsScreen') },
   { name: 'Calculators', title: 'Calculators', load: () => require('./Calculators/CalculatorsScreen'), menu: { icon: 'calculator-variant-outline', description: 'Antennas, feedlines, Ohm’s Law and batteries' } },
   { name: 'Calculator', title: 'Calculator', load: () => require('./Calculator/CalculatorScreen') },

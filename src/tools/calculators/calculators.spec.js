@@ -29,9 +29,9 @@ test.each([
   ['wavelength', 0, { mhz: '14.1' }, ['21.26 m', '10.63 m', '5.32 m']],
   ['wavelength', 0, { mhz: '146', velocityFactor: '0,66' }, ['1.36 m', '0.6776 m', '0.3388 m']],
   ['wavelength', 1, { meters: '2' }, ['149.9 MHz']],
-  ['swr', 0, { forward: '100 W', reflected: '25' }, ['3:1', '0.5', '25 %', '6.02 dB', '75 W']],
-  ['swr', 0, { forward: '100', reflected: '0' }, ['1:1', '0', '0 %', 'Infinite', '100 W']],
-  ['swr', 1, { loadOhms: '10' }, ['5:1', '0.6667', '44.44 %', '3.52 dB']],
+  ['swr', 0, { forward: '100 W', reflected: '25' }, ['3:1', '0.5', '25%', '6.02 dB', '75 W']],
+  ['swr', 0, { forward: '100', reflected: '0' }, ['1:1', '0', '0%', 'Infinite', '100 W']],
+  ['swr', 1, { loadOhms: '10' }, ['5:1', '0.6667', '44.44%', '3.52 dB']],
   ['coax-loss', 0, { mhz: '146', cableName: 'RG-213', length: '50' }, ['1.17 dB', '76.43 W', '2.33 dB']],
   ['coax-loss', 0, { mhz: '146', cableName: 'RG-213', length: '15.24', lengthUnit: 'm' }, ['1.17 dB', '76.43 W', '2.33 dB']],
   ['feedline-impedance', 0, { mhz: '7.1' }, ['70.71 Ω', '22.86 ft']],
@@ -86,7 +86,7 @@ describe.each(METHODS)('%s, method %i', (id, index, method) => {
     const anyNumber = fc.tuple(fc.integer({ min: 1, max: 999 }), fc.integer({ min: -7, max: 7 })).map(([digits, power]) => (digits * 10 ** power).toFixed(7))
     fc.assert(fc.property(fc.record(Object.fromEntries(names.map(name => [name, anyNumber])), { requiredKeys: [] }), typed => {
       const { results = [] } = calculate(id, index, typed)
-      expect(results.filter(text => !/^(\d[\d,.]*(e[+-]\d+)?(:1| \S+)?|Infinite)$/.test(text))).toEqual([])
+      expect(results.filter(text => !/^(\d[\d,.]*(e[+-]\d+)?(:1|%| \S+)?|Infinite)$/.test(text))).toEqual([])
     }))
   })
 })

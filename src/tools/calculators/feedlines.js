@@ -18,7 +18,7 @@ export const coaxLoss = {
     fields: [
       frequency,
       quantity({ name: 'length', label: 'Length', initial: '100', unitFrom: 'lengthUnit' }),
-      { kind: 'choice', name: 'lengthUnit', label: 'Length unit', options: [{ value: 'ft', label: 'Feet' }, { value: 'm', label: 'Meters' }] },
+      { kind: 'unit', name: 'lengthUnit', label: 'Length unit', options: [{ value: 'ft', label: 'ft' }, { value: 'm', label: 'm' }] },
       { kind: 'choice', name: 'cableName', label: 'Cable', initial: 'RG-8X', options: cables.map(({ name }) => ({ value: name, label: name })) },
       quantity({ name: 'watts', label: 'Transmitter power', unit: 'W', initial: '100' })
     ],

@@ -9,7 +9,7 @@ function describeMismatch (reflection) {
   return [
     ratio('SWR', (1 + reflection) / (1 - reflection)),
     figure('Reflection coefficient', reflection),
-    figure('Power reflected', 100 * reflection ** 2, '%'),
+    { label: 'Power reflected', text: `${formatFigure(100 * reflection ** 2)}%` },
     reflection > 0 ? figure('Return loss', -20 * Math.log10(reflection), 'dB') : { label: 'Return loss', text: 'Infinite' }
   ]
 }

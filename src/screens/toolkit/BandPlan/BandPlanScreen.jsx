@@ -1,11 +1,10 @@
 import { useMemo, useRef, useState } from 'react'
-import { View } from 'react-native'
-import { useStyles } from '../../../styles'
 import { bandById, edgesOf, lanesOf, nearestBand, startingFrequency } from '../../../tools/bands/plan'
 import { tuningScale } from '../../../tools/bands/tuning'
 import { CLASS_NAMES, POOLS } from '../../../tools/classes'
 import { ChoiceChips, Screen, Stack } from '../../../ui'
 import { useStation } from '../../../ui/radio/useStation'
+import { FacePlate } from '../components/FacePlate'
 import { BandChart } from './components/BandChart'
 import { BandLists } from './components/BandLists'
 import { BandPicker } from './components/BandPicker'
@@ -29,7 +28,6 @@ export default function BandPlanScreen ({ route }) {
 }
 
 function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass }) {
-  const styles = useStyles(stylesFor)
   const scroll = useRef(null)
   const { licenseClass: ownClass, homeGrid } = useStation()
   const [previewClass, setPreviewClass] = useState(linkedClass)
@@ -51,10 +49,10 @@ function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass
 
   return (
     <Screen flush scrollRef={scroll}>
-      <View style={styles.face}>
+      <FacePlate>
         <BandPicker band={band} view={view} onChange={picked => jumpTo(startingFrequency(picked, shownClass, homeGrid))} />
         <Dial tuner={tuner} scale={scale} homeGrid={homeGrid} onType={() => setIsTyping(!isTyping)} />
-      </View>
+      </FacePlate>
       <Stack padded>
         {isTyping && <FrequencyEntry onEnter={jumpTo} />}
         <StationNotices view={view} />
@@ -67,5 +65,3 @@ function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass
     </Screen>
   )
 }
-
-const stylesFor = ({ colors }) => ({ face: { backgroundColor: colors.appBar } })

@@ -68,4 +68,6 @@ test('a user of kilometers measures cable in meters, and sees the loss above the
   await type('Length', '30.48')
   useKeyboardState.mockImplementation(closedKeyboard)
   expect(screen.getByText(/^Loss: 1.52 dB/)).toBeOnTheScreen()
+  await choose('ft')
+  expect(results().getByText('0.462 dB')).toBeOnTheScreen()
 })

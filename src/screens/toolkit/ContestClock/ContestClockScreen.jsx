@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native'
 import { memo, useMemo } from 'react'
 import { upcomingContests } from '../../../tools/contests/schedule'
 import { MINUTE_MS } from '../../../tools/contests/times'
-import { ListScreen, Notice, Section, Stack, Text, useNow } from '../../../ui'
+import { ListScreen, Section, Stack, Text, useNow } from '../../../ui'
+import { StationPrompt } from '../../../ui/radio/StationPrompt'
 import { useStation } from '../../../ui/radio/useStation'
 import { Clocks } from './components/Clocks'
 import { ContestRow } from './components/ContestRow'
@@ -17,17 +17,15 @@ export default function ContestClockScreen () {
 
 // Drawn again only when the minute changes.
 const ContestList = memo(function ContestList ({ now }) {
-  const navigation = useNavigation()
   const { licenseClass, homeGrid } = useStation()
   const runnings = useMemo(() => upcomingContests(now), [now])
-  const toSettings = label => ({ label, onPress: () => navigation.navigate('Settings') })
 
   const header = (
     <>
-      <Stack padded>
-        <Clocks />
-        {homeGrid ? <SunTimes homeGrid={homeGrid} now={now} /> : <Notice action={toSettings('Set grid')}>Set your home grid to see sunrise and sunset.</Notice>}
-        {licenseClass === 'none' && <Notice action={toSettings('Set class')}>Set your license class to see what you can work.</Notice>}
+      <Clocks />
+      <Stack padded style={STYLES.underClocks}>
+        {Boolean(homeGrid) && <SunTimes homeGrid={homeGrid} now={now} />}
+        <StationPrompt forClass="what you can work" forGrid="sunrise and sunset" />
       </Stack>
       <Section flush title="Contests, soonest first" />
     </>
@@ -43,3 +41,5 @@ const ContestList = memo(function ContestList ({ now }) {
     />
   )
 })
+
+const STYLES = { underClocks: { paddingTop: 16, paddingBottom: 0 } }

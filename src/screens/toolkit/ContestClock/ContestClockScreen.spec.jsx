@@ -38,7 +38,7 @@ test('class and grid tailor it as soon as they change', async () => {
 test('without a class or grid it lists the contests and offers Settings', async () => {
   const app = await openAt('2026-12-01T17:00Z')
   expect(firstContest().getByText('CW: 160 m')).toBeOnTheScreen()
-  expect(screen.getByText(/Set your home grid/)).toBeOnTheScreen()
-  await press('Set class')
+  expect(screen.getByText('Set your license class and home grid to see what you can work, and sunrise and sunset.')).toBeOnTheScreen()
+  await press('Settings')
   expect(app.currentRoute().name).toBe('Settings')
 })

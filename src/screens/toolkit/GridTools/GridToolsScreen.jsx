@@ -42,7 +42,7 @@ function GridTools ({ linkedGrid, homeGrid, distanceUnit }) {
               <PathMap path={path} />
             </>
           )
-        : <EmptyState icon="map-marker-distance" title="How far, and which way?" message={`Type ${from ? 'the other station’s grid' : 'two grids'}, like JO01 or FN31PR.`} />}
+        : <EmptyState icon="map-marker-distance" title="How far, and which way?" message={`Type ${from ? 'the other station’s grid' : to ? 'your own grid' : 'two grids'}, like JO01 or FN31PR.`} />}
     </Screen>
   )
 }

@@ -1,10 +1,12 @@
 import { useRef, useState } from 'react'
 import { useDispatch, useSelector } from 'react-redux'
 import { saveSettings, selectSettings } from '../../../store/settings'
+import { useTheme } from '../../../styles'
 import { drawItem, LAST_LESSON } from '../../../tools/morse/drills'
 import { checkMorseSpeeds, morseFields } from '../../../tools/morse/settings'
-import { Button, Chip, ChoiceChips, CodeField, Inline, Notice, Screen, useFeedback, useForm } from '../../../ui'
+import { Button, Chip, CodeField, Inline, Notice, Screen, Stack, useFeedback, useForm } from '../../../ui'
 import { Lesson } from './components/Lesson'
+import { ModeTabs } from './components/ModeTabs'
 import { Score } from './components/Score'
 import { SoundFields } from './components/SoundFields'
 import { useDrill } from './useDrill'
@@ -20,6 +22,7 @@ const MODES = [
 
 export default function MorseScreen () {
   const dispatch = useDispatch()
+  const { space } = useTheme()
   const { tryTo } = useFeedback()
   const settings = useSelector(selectSettings)
   const { callsign, homeGrid, morseLesson: lesson } = settings
@@ -72,25 +75,27 @@ export default function MorseScreen () {
   )
 
   return (
-    <Screen footer={footer}>
-      <ChoiceChips hideLabel label="Mode" options={MODES} value={mode} onChange={startingOver(setMode)} />
-      <Score grade={drill.grade} total={drill.total} isPlaying={player.isPlaying} isAwaitingCopy={isAwaitingCopy} />
-      <CodeField
-        inputRef={copyField}
-        label="Your copy"
-        hint={MODES.find(({ value }) => value === mode).hint}
-        value={drill.copy}
-        maxLength={LONGEST_COPY}
-        submitBehavior="submit"
-        // The preview knows only the older name for this.
-        blurOnSubmit={false}
-        // Ignoring keys, unlike disabling the field, keeps the keyboard up between items.
-        onChange={copy => isAwaitingCopy && !isListeningOnly && drill.setCopy(copy)}
-        onSubmitEditing={isAwaitingCopy ? check : sendNext}
-      />
-      {mode === 'groups' && <Inline><Chip label="Use every character" selected={usesAllCharacters} onPress={() => startingOver(setUsesAllCharacters)(!usesAllCharacters)} /></Inline>}
-      {followsLesson && <Lesson lesson={lesson} onHear={send} onChange={startingOver(morseLesson => tryTo(() => dispatch(saveSettings({ morseLesson }))))} />}
-      <SoundFields form={sound} />
+    <Screen flush footer={footer}>
+      <ModeTabs options={MODES} value={mode} onChange={startingOver(setMode)} />
+      <Stack padded gap={2} style={{ paddingTop: space(2) }}>
+        <Score grade={drill.grade} total={drill.total} isPlaying={player.isPlaying} isAwaitingCopy={isAwaitingCopy} />
+        <CodeField
+          inputRef={copyField}
+          label="Your copy"
+          hint={MODES.find(({ value }) => value === mode).hint}
+          value={drill.copy}
+          maxLength={LONGEST_COPY}
+          submitBehavior="submit"
+          // The preview knows only the older name for this.
+          blurOnSubmit={false}
+          // Ignoring keys, unlike disabling the field, keeps the keyboard up between items.
+          onChange={copy => isAwaitingCopy && !isListeningOnly && drill.setCopy(copy)}
+          onSubmitEditing={isAwaitingCopy ? check : sendNext}
+        />
+        {mode === 'groups' && <Inline><Chip label="Use every character" selected={usesAllCharacters} onPress={() => startingOver(setUsesAllCharacters)(!usesAllCharacters)} /></Inline>}
+        {followsLesson && <Lesson lesson={lesson} onHear={send} onChange={startingOver(morseLesson => tryTo(() => dispatch(saveSettings({ morseLesson }))))} />}
+        <SoundFields form={sound} />
+      </Stack>
     </Screen>
   )
 }

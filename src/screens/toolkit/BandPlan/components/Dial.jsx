@@ -36,7 +36,7 @@ export function Dial ({ tuner, scale, homeGrid, onType }) {
       </View>
       <View style={styles.row}>
         <IconButton icon="page-first" color="onAppBarMuted" label="Previous edge or calling frequency" onPress={move(nextStop, -1)} />
-        <Text variant="titleSmall" color="tabIndicator" style={styles.custom}>{customAt(mhz, homeGrid)}</Text>
+        <Text variant="titleSmall" color="tabIndicator" maxFontSizeMultiplier={1.4} style={styles.custom}>{customAt(mhz, homeGrid)}</Text>
         <IconButton icon="page-last" color="onAppBarMuted" label="Next edge or calling frequency" onPress={move(nextStop, 1)} />
       </View>
     </View>

@@ -45,30 +45,42 @@ function Condition ({ condition: { text, cite, atHome } }) {
   )
 }
 
-export function Readout ({ tuner, view }) {
+function RuleLinks ({ cites }) {
   const styles = useStyles(stylesFor)
   const navigation = useNavigation()
+  return (
+    <Inline gap={1.5} style={styles.rules}>
+      <Text variant="bodySmall" muted style={styles.rulesTitle}>{cites.length === 1 ? 'Rule' : 'Rules'}</Text>
+      {cites.map(cite => (
+        <TapTarget key={cite} label={`Read rule ${cite}`} onPress={() => navigation.navigate('RuleSection', readCitations(cite)[0])}>
+          <Text variant="labelLarge" color="primary" style={styles.link}>{`§${cite}`}</Text>
+        </TapTarget>
+      ))}
+    </Inline>
+  )
+}
+
+export function Readout ({ tuner, view }) {
+  const styles = useStyles(stylesFor)
   const { mhz, mode } = useTuning(tuner)
   const { rows, imageToo, conditions, cites } = readoutAt(mhz, view, mode)
   return (
     <Stack padded>
-      <Panel>{rows.map(row => <ModeRow key={row.lane} row={row} view={view} />)}</Panel>
-      {imageToo && <Condition condition={IMAGE_NOTE} />}
-      {conditions.map(condition => <Condition key={condition.text} condition={condition} />)}
-      <Inline gap={1.5} style={styles.cites}>
-        {cites.map(cite => (
-          <TapTarget key={cite} label={`Read rule ${cite}`} onPress={() => navigation.navigate('RuleSection', readCitations(cite)[0])}>
-            <Text variant="bodySmall" color="primary" style={styles.link}>{`§${cite}`}</Text>
-          </TapTarget>
-        ))}
-      </Inline>
+      <Panel style={styles.panel}>
+        {rows.map(row => <ModeRow key={row.lane} row={row} view={view} />)}
+        {imageToo && <Condition condition={IMAGE_NOTE} />}
+        {conditions.map(condition => <Condition key={condition.text} condition={condition} />)}
+        <RuleLinks cites={cites} />
+      </Panel>
     </Stack>
   )
 }
 
-const stylesFor = ({ space }) => ({
+const stylesFor = ({ colors, space }) => ({
+  panel: { paddingBottom: 0 },
   detail: { paddingTop: space(0.25) },
-  cites: { rowGap: 0 },
+  rules: { rowGap: 0, borderTopWidth: 1, borderTopColor: colors.outlineVariant },
+  rulesTitle: { flexGrow: 1 },
   link: { textDecorationLine: 'underline' },
   condition: { flexDirection: 'row', gap: space(1) },
   conditionText: { flex: 1 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react'
 import { useKeyboardState } from 'react-native-keyboard-controller'
 import { formFields } from '../../../../tools/calculators/catalog'
-import { ChoiceChips, NumberField, Screen, Section, Text, useForm } from '../../../../ui'
+import { ChoiceChips, NumberField, Screen, Section, Stack, Text, useForm } from '../../../../ui'
 import { useStation } from '../../../../ui/radio/useStation'
 import { BandFrequencyField } from './BandFrequencyField'
 import { ResultLine, Results } from './Results'
@@ -26,7 +26,7 @@ export function CalculatorForm ({ calculator }) {
           onChange={setMethodIndex}
         />
       )}
-      {method.fields.map(field => <Field key={field.name} field={field} form={form} />)}
+      {method.fields.map(field => <Field key={field.name} field={field} siblings={method.fields} form={form} />)}
       <Results results={results} />
       <Section title="Formula">
         {method.formulas.map(formula => <Text key={formula} variant="mono">{formula}</Text>)}
@@ -36,8 +36,14 @@ export function CalculatorForm ({ calculator }) {
   )
 }
 
-function Field ({ field: { kind, name, label, unit, unitFrom, hint, options }, form }) {
+function Field ({ field: { kind, name, label, unit, unitFrom, hint, options }, siblings, form }) {
+  // A choice of unit is drawn inside its number's box.
+  if (kind === 'unit') return null
   if (kind === 'frequency') return <BandFrequencyField mhz={form.values[name]} {...form.field(name)} />
-  if (kind === 'choice') return <ChoiceChips label={label} options={options} {...form.field(name)} />
-  return <NumberField selectTextOnFocus label={label} unit={unit ?? form.typed[unitFrom]} hint={hint} {...form.field(name)} />
+  if (kind === 'choice') return <ChoiceChips scroll hideLabel={false} label={label} options={options} {...form.field(name)} />
+  const units = siblings.find(sibling => sibling.name === unitFrom)
+  const unitChoice = units && <Stack style={STYLES.units}><ChoiceChips hideLabel label={units.label} options={units.options} {...form.field(unitFrom)} /></Stack>
+  return <NumberField selectTextOnFocus label={label} unit={unit} right={unitChoice} hint={hint} {...form.field(name)} />
 }
+
+const STYLES = { units: { paddingRight: 6 } }

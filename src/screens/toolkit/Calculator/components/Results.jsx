@@ -1,25 +1,35 @@
+import { useStyles } from '../../../../styles'
 import { Inline, Panel, Stack, Text } from '../../../../ui'
 
 const NO_RESULT = 'Fix the marked field to see a result.'
+const MAIN_RESULTS = 2
 
 export function Results ({ results }) {
+  const styles = useStyles(stylesFor)
   return (
     <Panel testID="results">
       {results
-        ? results.map(({ label, text, detail }, index) => (
-            <Stack key={label} gap={0} accessible>
-              <Inline spread>
-                <Text variant="labelLarge" muted>{label}</Text>
-                <Text variant={index === 0 ? 'headlineMedium' : 'titleLarge'}>{text}</Text>
-              </Inline>
-              {detail && <Text variant="bodyMedium" muted>{detail}</Text>}
-            </Stack>
-          ))
+        ? (
+            <Inline gap={2} style={styles.results}>
+              {results.map(({ label, text, detail }, index) => (
+                <Stack key={label} gap={0} accessible style={styles.result}>
+                  <Text variant={index < MAIN_RESULTS ? 'headlineMedium' : 'titleLarge'}>{text}</Text>
+                  <Text variant="labelLarge">{label}</Text>
+                  {detail && <Text variant="bodySmall" muted>{detail}</Text>}
+                </Stack>
+              ))}
+            </Inline>
+          )
         : <Text muted>{NO_RESULT}</Text>}
     </Panel>
   )
 }
 
 export function ResultLine ({ results }) {
-  return <Text variant="titleMedium">{results ? results.slice(0, 2).map(({ label, text }) => `${label}: ${text}`).join(' · ') : NO_RESULT}</Text>
+  return <Text variant="titleMedium">{results ? results.slice(0, MAIN_RESULTS).map(({ label, text }) => `${label}: ${text}`).join(' · ') : NO_RESULT}</Text>
 }
+
+const stylesFor = ({ space, fontScale }) => ({
+  results: { alignItems: 'flex-start', rowGap: space(1.5) },
+  result: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', minWidth: 120 * fontScale }
+})

@@ -23,7 +23,7 @@ function SunEvent ({ icon, name, time }) {
         <Icon name={icon} size={20} color="tertiary" />
         <Text variant="bodyMedium">{name}</Text>
       </Inline>
-      <Text variant="monoSmall">{utcClock(nearestMinute).hoursMinutes} UTC · {localClock(nearestMinute).hoursMinutes} local</Text>
+      <Text variant="monoSmall">{utcClock(nearestMinute).hoursMinutes} UTC · {localClock(nearestMinute).hoursMinutes}&nbsp;local</Text>
     </Inline>
   )
 }

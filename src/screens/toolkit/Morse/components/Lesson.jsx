@@ -1,18 +1,29 @@
+import { View } from 'react-native'
+import { TOUCH_TARGET, useStyles } from '../../../../styles'
 import { charactersAddedIn, charactersUpTo, LAST_LESSON } from '../../../../tools/morse/drills'
 import { patternOf } from '../../../../tools/morse/timing'
-import { Button, Chip, Inline, Section, Text } from '../../../../ui'
+import { Button, Icon, Inline, Section, Text, Touchable } from '../../../../ui'
+
+function NewCharacter ({ character, onHear }) {
+  const styles = useStyles(stylesFor)
+  return (
+    <Touchable aria-label={`Hear ${character}`} style={styles.key} onPress={() => onHear(character)}>
+      <View style={styles.name}>
+        <Icon name="volume-high" size={18} color="primary" />
+        <Text variant="monoBold">{character}</Text>
+      </View>
+      <Text variant="labelLarge" muted>{patternOf(character)}</Text>
+    </Touchable>
+  )
+}
 
 export function Lesson ({ lesson, onChange, onHear }) {
   const newest = charactersAddedIn(lesson)
   return (
     <Section title={`Lesson ${lesson} of ${LAST_LESSON}`}>
+      <Inline>{newest.map(character => <NewCharacter key={character} character={character} onHear={onHear} />)}</Inline>
       {lesson > 1 && <Text variant="mono">{charactersUpTo(lesson).join(' ')}</Text>}
-      <Text variant="bodyMedium" muted>Tap one to hear it.{lesson < LAST_LESSON && ' Add more once you copy 90%.'}</Text>
-      <Inline>
-        {newest.map(character => (
-          <Chip key={character} role="button" icon="volume-high" label={`${character}  ${patternOf(character)}`} aria-label={`Hear ${character}`} onPress={() => onHear(character)} />
-        ))}
-      </Inline>
+      {lesson < LAST_LESSON && <Text variant="bodyMedium" muted>Add more once you copy 90% of these.</Text>}
       <Inline>
         {lesson < LAST_LESSON && <Button kind="tonal" label={`Add ${charactersAddedIn(lesson + 1).join(' and ')}`} onPress={() => onChange(lesson + 1)} />}
         {lesson > 1 && <Button kind="text" label={`Remove ${newest.join(' and ')}`} onPress={() => onChange(lesson - 1)} />}
@@ -20,3 +31,8 @@ export function Lesson ({ lesson, onChange, onHear }) {
     </Section>
   )
 }
+
+const stylesFor = ({ colors, space, radius, fontScale }) => ({
+  key: { flexGrow: 1, minWidth: 84 * fontScale, minHeight: TOUCH_TARGET, alignItems: 'center', padding: space(0.75), borderRadius: radius, borderWidth: 1, borderColor: colors.outline },
+  name: { flexDirection: 'row', alignItems: 'center', gap: space(0.5) }
+})

@@ -32,8 +32,8 @@ export function Score ({ grade, total, isAwaitingCopy, isPlaying }) {
         : <Text variant="headlineMedium">{prompt.title}</Text>}
       <Text aria-live={grade ? 'polite' : undefined} muted color={verdictColor}>{grade ? verdictOf(grade) : prompt.advice}</Text>
       <Inline>
-        <Fact label="This one" value={grade ? accuracy(grade) : '–'} />
-        <Fact label="Accuracy so far" value={accuracy(total)} />
+        <Fact label="This one" value={grade ? accuracy(grade) : '–'} variant="titleLarge" />
+        <Fact label="Accuracy so far" value={accuracy(total)} variant="titleLarge" />
       </Inline>
     </Panel>
   )

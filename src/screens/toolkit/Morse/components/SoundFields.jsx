@@ -1,12 +1,22 @@
-import { NumberField, Section, Text } from '../../../../ui'
+import { useStyles } from '../../../../styles'
+import { Inline, NumberField, Section, Text } from '../../../../ui'
 
 export function SoundFields ({ form }) {
+  const styles = useStyles(stylesFor)
   return (
     <Section title="Speed and tone">
-      <NumberField label="Character speed" unit="WPM" {...form.field('morseCharWpm')} />
-      <NumberField label="Effective speed" unit="WPM" hint="A lower effective speed widens only the gaps (Farnsworth timing)." {...form.field('morseEffWpm')} />
-      <NumberField label="Tone" unit="Hz" {...form.field('toneHz')} />
-      <Text variant="bodySmall" muted>These start from your defaults in Settings.</Text>
+      <Inline style={styles.fields}>
+        <NumberField selectTextOnFocus label="Character speed" unit="WPM" style={styles.speed} {...form.field('morseCharWpm')} />
+        <NumberField selectTextOnFocus label="Effective speed" unit="WPM" style={styles.speed} {...form.field('morseEffWpm')} />
+        <NumberField selectTextOnFocus label="Tone" unit="Hz" style={styles.tone} {...form.field('toneHz')} />
+      </Inline>
+      <Text variant="bodySmall" muted>A lower effective speed widens only the gaps (Farnsworth timing). Your defaults are in Settings.</Text>
     </Section>
   )
 }
+
+const stylesFor = ({ fontScale }) => ({
+  fields: { alignItems: 'flex-start' },
+  speed: { flexGrow: 1, flexShrink: 1, flexBasis: 112 * fontScale },
+  tone: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * fontScale }
+})
