@@ -1,10 +1,11 @@
 import table from '../../data/privileges.json' with { type: 'json' }
 import { classRank } from '../classes.js'
-import { ruleAreasOf } from '../geo/ruleAreas.js'
+import { isInArea, ruleAreasOf } from '../geo/ruleAreas.js'
 
 export const MODE_KINDS = ['CW', 'data', 'phone', 'image']
 export const LEGAL_LIMIT = { maxWatts: 1500, unit: 'PEP', cite: '97.313(b)' }
 const TECHNICIAN_HF_POWER = { maxWatts: 200, unit: 'PEP', cite: '97.313(c)(2)' }
+const WIDEST_SIGNAL_MHZ = 5
 const HF_CLASS_CITES = { T: '97.301(e)', G: '97.301(d)', E: '97.301(b)' }
 
 export const BANDS = table.bands.map(({ id, name, segments }) => ({ id, name, lowMHz: segments[0].lowMHz, highMHz: segments[segments.length - 1].highMHz }))
@@ -13,10 +14,10 @@ export const classCite = (licenseClass, mhz) => licenseClass === 'none' ? '97.7'
 export const refusal = cite => ({ allowed: false, maxWatts: null, unit: null, cite, conditions: [] })
 
 const joinCites = (...cites) => [...new Set(cites.filter(Boolean))].join('; ')
-const touches = (rule, { lowMHz, highMHz }) => rule.ranges.some(([low, high]) => low < highMHz && high > lowMHz)
+const touches = (rule, { lowMHz, highMHz }) => rule.ranges.some(range => range[0] < highMHz && range[1] > lowMHz)
 
-// A grid on a boundary gets the stricter side.
-const applies = (rule, areas) => areas[rule.area] === 'all' || (areas[rule.area] === 'part' && !rule.addsModes)
+// An area holds 'all' or 'part' of the home grid, or a 'point' elsewhere. A grid on a boundary gets the stricter side.
+const applies = (rule, areas) => areas[rule.area] === 'all' || areas[rule.area] === 'point' || (areas[rule.area] === 'part' && !rule.addsModes)
 
 function areaCondition ({ area, text, cite }, areas) {
   const home = { all: ' Your home grid is in that area.', part: ' Part of your home grid is in that area, so the stricter side is shown.' }[areas[area]]
@@ -80,13 +81,12 @@ function resolveSegment (band, row, licenseClass, areas) {
   }
 }
 
-function buildChart (licenseClass, homeGrid) {
-  const areas = homeGrid ? ruleAreasOf(homeGrid) : {}
+function buildChart (licenseClass, areas) {
   const inForce = table.areaRules.filter(rule => applies(rule, areas))
   const segments = table.bands.flatMap(band =>
     band.segments.flatMap(row => splitAtRules(row, inForce)).map(row => resolveSegment(band, row, licenseClass, areas))
   )
-  return { segments, outsideRegion2: Boolean(homeGrid) && areas.outsideRegion2 !== 'none' }
+  return { segments, outsideRegion2: (areas.outsideRegion2 ?? 'none') !== 'none' }
 }
 
 // Lists ask for every row, and a user has one grid at a time, so each class keeps its last chart.
@@ -94,7 +94,7 @@ function rememberingLastGrid (build) {
   const lastByClass = {}
   return (licenseClass, homeGrid) => {
     const grid = homeGrid || null
-    if (lastByClass[licenseClass]?.grid !== grid) lastByClass[licenseClass] = { grid, chart: build(licenseClass, grid) }
+    if (lastByClass[licenseClass]?.grid !== grid) lastByClass[licenseClass] = { grid, chart: build(licenseClass, grid ? ruleAreasOf(grid) : {}) }
     return lastByClass[licenseClass].chart
   }
 }
@@ -102,6 +102,26 @@ function rememberingLastGrid (build) {
 // The table as it applies to one class in one place. `segments` rise in frequency and include those closed to the class:
 // `modes` is what the class may send, `openModes` what any class may.
 export const chartFor = rememberingLastGrid(buildChart)
+
+function rulesNear (mhz) {
+  const reach = { lowMHz: mhz - WIDEST_SIGNAL_MHZ, highMHz: mhz + WIDEST_SIGNAL_MHZ }
+  return table.areaRules.filter(rule => touches(rule, reach))
+}
+
+// Whether it takes a place to say if anyone may transmit near this frequency.
+export const isClosedSomewhere = mhz => rulesNear(mhz).some(rule => rule.closedLabel)
+
+// Points fall into few sets of areas, so every chart is kept.
+function rememberingAreas (build) {
+  const charts = {}
+  return (licenseClass, point, mhz) => {
+    const areas = ['outsideRegion2', ...rulesNear(mhz).map(rule => rule.area)].filter(area => isInArea(area, point))
+    return charts[`${licenseClass} ${areas}`] ??= build(licenseClass, Object.fromEntries(areas.map(area => [area, 'point'])))
+  }
+}
+
+// The same for a station at a `point` away from home. It holds only for signals near `mhz`.
+export const chartAt = rememberingAreas(buildChart)
 
 // Edges belong to both neighbors, so a frequency on an edge gives two segments.
 export function segmentsTouching ({ segments }, lowMHz, highMHz = lowMHz) {

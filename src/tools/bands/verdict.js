@@ -1,6 +1,6 @@
 import { CLASS_NAMES, POOLS, classRank } from '../classes.js'
 import { formatMHz } from '../format.js'
-import { LEGAL_LIMIT, chartFor, segmentsTouching } from './chart.js'
+import { LEGAL_LIMIT, chartAt, chartFor, segmentsTouching } from './chart.js'
 import { callingFrequencyAt } from './customs.js'
 import { formatPower, isOnFrequency, privilegeAt } from './privileges.js'
 import { shiftedBy, signalOf } from './signal.js'
@@ -78,14 +78,16 @@ function explainRefusal (chart, emission, needs) {
   return null
 }
 
-// May this station transmit with its dial here? `mode` is as hams write it (SSB, USB, FM, DMR, CW, FT8) or empty. Gives
+// May this station transmit with its dial here? `mode` is as hams write it (SSB, USB, FM, DMR, CW, FT8) or empty.
+// Area limits are those at `point` if there is one, else those at home. Gives
 //   usable, and label: a few words for a badge
 //   status: 'yours', 'spills', 'mode', 'class', 'area', 'outside' or 'noClass'
 //   needs: the lowest class above this one that could, or null
 //   cite, and where there is more to say, detail
 //   when usable: maxWatts, unit, conditions, and powerNote where the limit is below 1,500 W PEP
-export function judgeDial ({ mhz, mode, licenseClass, homeGrid }) {
-  const chart = chartFor(licenseClass, homeGrid)
+export function judgeDial ({ mhz, mode, licenseClass, homeGrid, point }) {
+  const chartOf = someClass => point ? chartAt(someClass, point, mhz) : chartFor(someClass, homeGrid)
+  const chart = chartOf(licenseClass)
   const stated = signalOf(mode, mhz)
   const signal = stated ?? signalOf(likelyMode(chart, mhz), mhz)
   const emission = { mhz, signal, lowMHz: shiftedBy(mhz, signal.fromKHz), highMHz: shiftedBy(mhz, signal.toKHz) }
@@ -103,9 +105,9 @@ export function judgeDial ({ mhz, mode, licenseClass, homeGrid }) {
     const { cite } = privilegeAt({ mhz, licenseClass, mode: signal.kind, homeGrid })
     return { usable: false, status: 'outside', label: 'Outside US ham bands', needs: null, cite }
   }
-  const needs = POOLS.find(higher => classRank(higher) > classRank(licenseClass) && fittingSegment(chartFor(higher, homeGrid), emission)) ?? null
+  const needs = POOLS.find(higher => classRank(higher) > classRank(licenseClass) && fittingSegment(chartOf(higher), emission)) ?? null
   if (licenseClass === 'none') return { usable: false, status: 'noClass', label: 'Set your license class', needs, cite: '97.7' }
   // Where no class could transmit, the reason that stops an Extra is the one worth telling.
-  const reason = explainRefusal(chart, emission, needs) ?? explainRefusal(chartFor('E', homeGrid), emission, null)
+  const reason = explainRefusal(chart, emission, needs) ?? explainRefusal(chartOf('E'), emission, null)
   return { usable: false, needs, ...reason }
 }

@@ -82,3 +82,14 @@ describe('upgrades', () => {
     expect(bandGains('2m', 'T', 'E')).toBeNull()
   })
 })
+
+test.each([
+  ['Los Angeles', { lat: 34.05, lon: -118.24 }, 441, 'FN31PR', { label: 'Yours', powerNote: '50 W PEP' }],
+  ['Denver', { lat: 39.74, lon: -104.99 }, 441, 'DM04VB', { label: 'Yours', powerNote: null }],
+  ['Denver', { lat: 39.74, lon: -104.99 }, 902.5, 'DM04VB', { usable: false, label: 'Closed in this area' }],
+  ['Detroit', { lat: 42.33, lon: -83.05 }, 425, 'DM04VB', { usable: false, label: 'Closed north of Line A' }],
+  ['London', { lat: 51.5, lon: -0.1 }, 145, 'DM04VB', { label: 'Yours in Region 2' }],
+  ['Honolulu', { lat: 21.3, lon: -157.86 }, 145, 'JO01', { label: 'Yours' }]
+])('at a point in %s, its limits apply and not those of home (%#)', (name, point, mhz, homeGrid, verdict) => {
+  expect(judgeDial({ mhz, mode: 'FM', licenseClass: 'T', homeGrid, point })).toMatchObject(verdict)
+})

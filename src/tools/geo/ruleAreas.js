@@ -51,7 +51,12 @@ const RUSSIAN_SHORES = [[65.78, -169.01], [71.38, -175.62], [64.25, -173.1], [62
 
 const clamp = (value, low, high) => Math.min(high, Math.max(low, value))
 const kmOutside = (box, point) => distanceKm(point, { lat: clamp(point.lat, box.south, box.north), lon: clamp(point.lon, box.west, box.east) })
-const inRegion2 = point => geoContains(REGION_2, toLonLat(point))
+
+// Lists ask for every row, so only points near the ITU's lines pay for the polygon.
+function inRegion2 ({ lat, lon }) {
+  if (lon > -10 && lon < 165) return false
+  return (lon < -50 && lon > (lat > 10 ? -165 : -120)) || geoContains(REGION_2, [lon, lat])
+}
 
 const AREAS = {
   outsideRegion2: point => !inRegion2(point),
@@ -64,6 +69,8 @@ const AREAS = {
   nearWhiteSands: point => kmOutside(WHITE_SANDS, point) <= 241,
   coloradoWyoming: point => kmOutside(COLORADO_WYOMING, point) === 0
 }
+
+export const isInArea = (area, point) => AREAS[area](point)
 
 // How much of a grid lies in each area that Part 97 singles out: 'all', 'part' or 'none'.
 export function ruleAreasOf (grid) {

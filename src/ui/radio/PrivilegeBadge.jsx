@@ -6,13 +6,14 @@ import { useStation } from './useStation'
 import { verdictLook } from './verdictLook'
 
 // May the user transmit with the dial at `mhz`? Opens the band plan there, or Settings while no class is set.
+// With a `point`, area limits are judged there and not at home.
 // Controls do not nest: put it in a Row's `action`, or pass `plain` inside something tappable.
-export function PrivilegeBadge ({ mhz, mode, plain }) {
+export function PrivilegeBadge ({ mhz, mode, point, plain }) {
   const navigation = useNavigation()
   const { licenseClass, homeGrid } = useStation()
   if (!(mhz > 0)) return null
 
-  const verdict = judgeDial({ mhz, mode, licenseClass, homeGrid })
+  const verdict = judgeDial({ mhz, mode, licenseClass, homeGrid, point })
   const label = verdict.powerNote ? `${verdict.label} · ${verdict.powerNote}` : verdict.label
   const needsClass = verdict.status === 'noClass'
   return (
