@@ -3,7 +3,7 @@ import { explainUnreadTone, unnamedAccess } from './access.js'
 import { channelOf, describeAccess, describeOffset, describeTone } from './channel.js'
 import { SOURCE_NAMES } from './listing.js'
 import { listingsOf } from './merge.js'
-import { formatOffset, inputDoubt, inputOf, isCrossBand, usualOffset } from './offsets.js'
+import { formatOffset, inputDoubt, inputOf, isCrossBand, isListed, usualOffset } from './offsets.js'
 import { isInUnitedStates } from './position.js'
 
 function statesTone ({ toneHz, dcs, noTone, unreadTone }, repeater) {
@@ -32,15 +32,24 @@ export function disagreementsOf (repeater) {
   })
 }
 
+const usualOffsetOf = repeater => repeater.lat == null || isInUnitedStates(repeater) ? usualOffset(repeater.outputMHz) : null
+
+// A few words for a listed offset that is used as it stands but should be checked, or null.
+export function offsetRemark (repeater) {
+  if (!isListed(repeater)) return null
+  if (repeater.offsetMHz === 0) return 'no offset listed'
+  return (usualOffsetOf(repeater) ?? repeater.offsetMHz) === repeater.offsetMHz ? null : 'an unusual offset'
+}
+
 function offsetCaution (repeater) {
-  const usual = repeater.lat == null || isInUnitedStates(repeater) ? usualOffset(repeater.outputMHz) : null
+  const usual = usualOffsetOf(repeater)
   const hint = usual == null ? '' : ` The usual offset on this frequency is ${formatOffset(usual)} MHz.`
   const doubt = channelOf(repeater).inputDoubt
   if (doubt) return doubt + hint
-  if (repeater.receiveOnly || (repeater.source ?? 'own') === 'own') return null
+  if (repeater.receiveOnly || !isListed(repeater)) return null
   if (repeater.offsetMHz === 0) return `It may be a simplex node, or the list may lack the offset.${hint}`
   if (isCrossBand(repeater)) return `Cross-band: you transmit on ${formatMHz(inputOf(repeater))} MHz, in another band.`
-  return usual != null && usual !== repeater.offsetMHz ? `This is as listed.${hint}` : null
+  return offsetRemark(repeater) ? `This is as listed.${hint}` : null
 }
 
 function toneCaution (repeater) {

@@ -1,7 +1,8 @@
 import { judgeDial } from '../bands/verdict.js'
 import { readAccess, unnamedAccess } from './access.js'
 import { readModes } from './modes.js'
-import { formatOffset, inputDoubt, inputOf } from './offsets.js'
+import { formatOffset, inputDoubt, inputOf, isListed } from './offsets.js'
+import { pointOf } from './position.js'
 import { dcsOf, formatTone, isCtcssTone } from './tones.js'
 
 const checkedDcs = dcs => dcs ? dcsOf(String(dcs).replace(/\D/g, ''), /[IR]$/.test(dcs)) : null
@@ -36,9 +37,9 @@ export const hasAnalogMode = repeater => ['FM', 'NFM', 'AM', 'Packet', 'ATV'].in
 
 export const dialModeOf = repeater => workingMode(repeater).replace('NFM', 'FM')
 
-// Judged on the input, since that is where the user transmits.
-export function classMayTransmit (repeater, { licenseClass, homeGrid }) {
-  return judgeDial({ mhz: inputOf(repeater), mode: dialModeOf(repeater), licenseClass, homeGrid }).usable
+// Judged on the input, where the user transmits, and at the repeater's place, since its users are near it.
+export function verdictOn (repeater, { licenseClass, homeGrid }) {
+  return judgeDial({ mhz: inputOf(repeater), mode: dialModeOf(repeater), licenseClass, homeGrid, point: pointOf(repeater) })
 }
 
 export const describeAccess = ({ toneHz, dcs }) => toneHz ? `${formatTone(toneHz)} Hz` : `DCS ${dcs}`
@@ -47,9 +48,10 @@ const CODE_LABELS = { colorCode: 'CC', nac: 'NAC', ran: 'RAN', can: 'CAN' }
 
 export const digitalCodesOf = repeater => Object.keys(CODE_LABELS).filter(field => repeater[field] != null).map(field => `${CODE_LABELS[field]} ${repeater[field]}`)
 
-export function describeOffset ({ offsetMHz, source }) {
+export function describeOffset (repeater) {
+  const { offsetMHz } = repeater
   if (!Number.isFinite(offsetMHz)) return 'Offset unreadable'
-  if (offsetMHz === 0) return source === 'hearham' || source === 'ard' ? 'No offset listed' : 'Simplex'
+  if (offsetMHz === 0) return isListed(repeater) ? 'No offset listed' : 'Simplex'
   return `${formatOffset(offsetMHz)} MHz`
 }
 

@@ -1,12 +1,14 @@
 import { writeCsv } from '../csv.js'
-import { disagreementsOf } from './cautions.js'
-import { channelOf, classMayTransmit, digitalCodesOf, workingMode } from './channel.js'
+import { disagreementsOf, offsetRemark } from './cautions.js'
+import { channelOf, digitalCodesOf, verdictOn, workingMode } from './channel.js'
 import { oneLine } from './cells.js'
-import { isCrossBand } from './offsets.js'
+import { isCrossBand, isListed } from './offsets.js'
 import { formatTone } from './tones.js'
 
 // Older CHIRP holds locations up to 999, and few radios hold more.
 export const MOST_CHANNELS = 999
+// So many are written or read within a frame.
+export const CHANNELS_PER_SLICE = 64
 export const CHIRP_MODES = { FM: 'FM', NFM: 'NFM', AM: 'AM', DMR: 'DMR', 'D-STAR': 'DV', YSF: 'DN', P25: 'P25', NXDN: 'NXDN', Packet: 'FM' }
 
 const LONGEST_COMMENT = 200
@@ -36,13 +38,13 @@ const EMPTY_CHANNEL = {
 }
 
 // Why this repeater goes into the radio without a transmit frequency, or null.
-export function receiveOnlyReason (repeater, { licenseClass, homeGrid } = {}) {
-  const { inputDoubt, transmitMHz } = channelOf(repeater)
+function receiveOnlyReason (repeater, { inputDoubt, transmitMHz }, station) {
   if (inputDoubt) return 'doubtful input'
   if (transmitMHz == null) return 'saved to listen only'
   if (!CHIRP_MODES[workingMode(repeater)]) return 'mode unknown to CHIRP'
-  const hasClass = licenseClass && licenseClass !== 'none'
-  return hasClass && !classMayTransmit(repeater, { licenseClass, homeGrid }) ? 'not for your class' : null
+  if (!station.licenseClass || station.licenseClass === 'none') return null
+  const { usable, needs, label } = verdictOn(repeater, station)
+  return usable ? null : needs ? 'not for your class' : label
 }
 
 function duplexCells (repeater, { transmitMHz }) {
@@ -55,10 +57,8 @@ const kindOf = access => access?.toneHz ? 'Tone' : access?.dcs ? 'DTCS' : ''
 const polarityOf = access => access?.dcs?.endsWith('I') ? 'R' : 'N'
 
 function toneCells ({ send, squelch: listed }, toneSquelch) {
-  // CHIRP has no send-only DCS but Cross, which old versions misread and many radios lack.
-  // So where the repeater is listed as sending its code back, plain DTCS is the safer setting.
-  const sameCode = send?.dcs && send.dcs.slice(0, 3) === listed?.dcs?.slice(0, 3)
-  const squelch = toneSquelch || sameCode ? listed : null
+  const squelch = toneSquelch ? listed : null
+  const sameCode = send?.dcs && send.dcs.slice(0, 3) === squelch?.dcs?.slice(0, 3)
   const cells = {
     DtcsPolarity: polarityOf(send) + polarityOf(squelch),
     ...(send?.toneHz && { rToneFreq: formatTone(send.toneHz), cToneFreq: formatTone(send.toneHz) }),
@@ -67,6 +67,7 @@ function toneCells ({ send, squelch: listed }, toneSquelch) {
     ...(squelch?.dcs && { RxDtcsCode: squelch.dcs.slice(0, 3) })
   }
   if (sameCode) return { ...cells, Tone: 'DTCS' }
+  // Plain DTCS also closes the squelch, so sending a code and no more takes Cross.
   if (!squelch && !send?.dcs) return { ...cells, Tone: kindOf(send) }
   if (send?.toneHz && send.toneHz === squelch.toneHz) return { ...cells, Tone: 'TSQL' }
   return { ...cells, Tone: 'Cross', CrossMode: `${kindOf(send)}->${kindOf(squelch)}` }
@@ -78,38 +79,48 @@ function stepOf (mhz) {
   return (([5000, 12500, 6250, 2500].find(step => hz % step === 0) ?? 5000) / 1000).toFixed(2)
 }
 
-function commentOf (repeater, { send, unreadTone }, receiveOnly) {
+function commentOf (repeater, { send, unreadTone }, { receiveOnly, oddOffset, disagreements }) {
   const remarks = [
     repeater.city,
     receiveOnly && `Receive only: ${receiveOnly}`,
-    unreadTone && !send && 'Tone doubtful, none set',
+    oddOffset && `Check: ${oddOffset}`,
+    unreadTone && !send && `Tone doubtful (${unreadTone}), none set`,
     repeater.burstHz && `${repeater.burstHz} Hz burst`,
     repeater.mode && repeater.mode !== 'FM' && repeater.mode,
     ...digitalCodesOf(repeater),
-    ...disagreementsOf(repeater).map(({ setting, values }) => `Lists differ on ${setting}: ${values.map(({ text }) => text.replace('−', '-')).join(' or ')}`),
+    ...disagreements.map(({ setting, values }) => `Lists differ on ${setting}: ${values.map(({ text }) => text.replace('−', '-')).join(' or ')}`),
     repeater.offAir && 'Listed off air',
     repeater.restriction,
-    (repeater.source ?? 'own') === 'own' && repeater.notes
+    !isListed(repeater) && repeater.notes
   ]
   return oneLine(remarks.filter(Boolean).join('; '), LONGEST_COMMENT)
 }
 
+// One repeater as a CHIRP channel: its `cells`, and what the user should be told about them.
 // Receive squelch stays open unless `toneSquelch` asks for the tones that the repeaters are listed as sending.
-export function writeChirpCsv (repeaters, { toneSquelch = false, ...station } = {}) {
-  const rows = repeaters.map((repeater, index) => {
-    const channel = channelOf(repeater)
-    const receiveOnly = receiveOnlyReason(repeater, station)
-    return Object.values({
-      ...EMPTY_CHANNEL,
-      Location: index + 1,
-      Name: oneLine(repeater.call, LONGEST_COMMENT),
-      Frequency: channel.receiveMHz.toFixed(6),
-      ...(receiveOnly ? { Duplex: 'off' } : duplexCells(repeater, channel)),
-      ...toneCells(channel, toneSquelch),
-      Mode: CHIRP_MODES[workingMode(repeater)] ?? 'FM',
-      TStep: stepOf(channel.receiveMHz),
-      Comment: commentOf(repeater, channel, receiveOnly)
-    })
-  })
-  return writeCsv([Object.keys(EMPTY_CHANNEL), ...rows])
+export function chirpChannel (repeater, location, { toneSquelch = false, ...station } = {}) {
+  const channel = channelOf(repeater)
+  const receiveOnly = receiveOnlyReason(repeater, channel, station)
+  const findings = { receiveOnly, oddOffset: !receiveOnly && offsetRemark(repeater), disagreements: disagreementsOf(repeater) }
+  const cells = {
+    ...EMPTY_CHANNEL,
+    Location: location,
+    Name: oneLine(repeater.call, LONGEST_COMMENT),
+    Frequency: channel.receiveMHz.toFixed(6),
+    ...(receiveOnly ? { Duplex: 'off' } : duplexCells(repeater, channel)),
+    ...toneCells(channel, toneSquelch),
+    Mode: CHIRP_MODES[workingMode(repeater)] ?? 'FM',
+    TStep: stepOf(channel.receiveMHz),
+    Comment: commentOf(repeater, channel, findings)
+  }
+  return { cells, channel, ...findings }
 }
+
+export const CHIRP_HEADER = writeCsv([Object.keys(EMPTY_CHANNEL)])
+
+// The formula guard takes the cross modes "->Tone" and "->DTCS" for formulas, and CHIRP drops a row where they have an apostrophe.
+export const chirpLines = channels => channels.length === 0
+  ? ''
+  : writeCsv(channels.map(({ cells }) => Object.values(cells))).replace(/,"'(->Tone|->DTCS)",/g, ',$1,')
+
+export const writeChirpCsv = (repeaters, options) => CHIRP_HEADER + chirpLines(repeaters.map((repeater, index) => chirpChannel(repeater, index + 1, options)))

@@ -1,14 +1,13 @@
 import Papa from 'papaparse'
-import { bandOf } from '../bands/bandOf.js'
-import { formatMHz, formatNumber } from '../format.js'
+import { formatNumber } from '../format.js'
 import { numberReadings, parseFrequency } from '../input/index.js'
 import { readAccess } from './access.js'
 import { channelOf } from './channel.js'
-import { CHIRP_MODES } from './chirp.js'
+import { CHANNELS_PER_SLICE, CHIRP_MODES } from './chirp.js'
 import { LONGEST_CALL, LONGEST_NOTES, oneLine } from './cells.js'
 import { channelKey } from './merge.js'
 import { readModes } from './modes.js'
-import { toWholeHz } from './offsets.js'
+import { outputFault, toWholeHz } from './offsets.js'
 import { dcsOf, isCtcssTone } from './tones.js'
 
 export const LARGEST_CHIRP_MEGABYTES = 5
@@ -95,7 +94,8 @@ function codesIn (comment) {
 
 function readChannel (row) {
   const outputMHz = readFrequency(row.frequency, 'frequency')
-  if (!bandOf(outputMHz)) refuse(`${formatMHz(outputMHz)} MHz is not an amateur frequency`)
+  const fault = outputFault(outputMHz)
+  if (fault) refuse(fault)
   const notes = oneLine(row.comment, LONGEST_NOTES)
   return {
     call: oneLine(row.name, LONGEST_CALL),
@@ -138,7 +138,8 @@ function findHeader (text) {
 }
 
 // Gives { repeaters, skipped: [{ row, name, reason }] } with rows numbered as in a spreadsheet, or { error }.
-export function readChirpCsv (fileText, alreadySaved = []) {
+// It works in slices, with `await pause()` between them.
+export async function readChirpCsv (fileText, alreadySaved = [], pause = () => {}) {
   const text = fileText.replace(/\r\n?/g, '\n')
   const found = findHeader(text)
   if (!found) return { error: 'This is not a CHIRP CSV file: no row names the Location and Frequency columns. In CHIRP, use File › Export to CSV.' }
@@ -153,7 +154,8 @@ export function readChirpCsv (fileText, alreadySaved = []) {
   const rowByChannel = new Map()
   const repeaters = []
   const skipped = []
-  for (const { number, cells: raw } of rows) {
+  for (const [index, { number, cells: raw }] of rows.entries()) {
+    if ((index + 1) % CHANNELS_PER_SLICE === 0) await pause()
     const cells = raw.map(cleanCell)
     try {
       const repeater = readChannel(rowByName(header, cells))

@@ -1,8 +1,7 @@
 import { groupBy } from '../collections.js'
 import { formatCount } from '../format.js'
-import { disagreementsOf } from './cautions.js'
-import { channelOf, hasAnalogMode } from './channel.js'
-import { receiveOnlyReason } from './chirp.js'
+import { hasAnalogMode } from './channel.js'
+import { CHANNELS_PER_SLICE, CHIRP_HEADER, chirpChannel, chirpLines } from './chirp.js'
 
 const NAMED_CALLS = 3
 const FAR_KM = 1e6
@@ -13,22 +12,33 @@ export function nearestOf (entries, count) {
   return entries.filter(entry => kept.has(entry)).map(({ repeater }) => repeater)
 }
 
-function remarksOn (repeater, station) {
-  const { send, unreadTone } = channelOf(repeater)
-  const receiveOnly = receiveOnlyReason(repeater, station)
+function remarksOn (repeater, { cells, channel, receiveOnly, oddOffset, disagreements }) {
   return [
     receiveOnly && `receive only: ${receiveOnly}`,
-    unreadTone && !send && 'with no tone set, since the listed one is doubtful',
-    disagreementsOf(repeater).length > 0 && 'where sources differ; the comment gives both values',
+    oddOffset && `with ${oddOffset}, to check before you transmit`,
+    channel.unreadTone && !channel.send && 'with no tone set, since the listed one is doubtful',
+    cells.Tone === 'Cross' && 'in the tone mode Cross, which CHIRP from before 2023 misreads and some radios lack',
+    disagreements.length > 0 && 'where sources differ; the comment gives both values',
     !hasAnalogMode(repeater) && 'digital only, which an FM radio cannot use'
-  ].filter(Boolean)
+  ].filter(Boolean).map(remark => ({ remark, call: repeater.call || 'no call' }))
 }
 
-// What the user should know before loading the file, a sentence for each kind of channel.
-export function exportRemarks (repeaters, station) {
-  const remarks = repeaters.flatMap(repeater => remarksOn(repeater, station).map(remark => ({ remark, call: repeater.call || 'no call' })))
-  return [...groupBy(remarks, ({ remark }) => remark)].map(([remark, some]) => {
-    const calls = [...new Set(some.map(({ call }) => call))]
-    return `${formatCount(some.length, 'channel')} ${remark} (${calls.slice(0, NAMED_CALLS).join(', ')}${calls.length > NAMED_CALLS ? ' and others' : ''})`
-  })
+function sentenceOn ([remark, some]) {
+  const calls = [...new Set(some.map(({ call }) => call))]
+  return `${formatCount(some.length, 'channel')} ${remark} (${calls.slice(0, NAMED_CALLS).join(', ')}${calls.length > NAMED_CALLS ? ' and others' : ''})`
+}
+
+// The `text` of writeChirpCsv, made in slices with `await pause()` between them,
+// and `remarks`: what the user should know before loading it, a sentence for each kind of channel.
+export async function planExport (repeaters, options, pause) {
+  let text = CHIRP_HEADER
+  const remarks = []
+  for (let start = 0; start < repeaters.length; start += CHANNELS_PER_SLICE) {
+    if (start > 0) await pause()
+    const slice = repeaters.slice(start, start + CHANNELS_PER_SLICE)
+    const channels = slice.map((repeater, at) => chirpChannel(repeater, start + at + 1, options))
+    text += chirpLines(channels)
+    remarks.push(...slice.flatMap((repeater, at) => remarksOn(repeater, channels[at])))
+  }
+  return { text, remarks: [...groupBy(remarks, ({ remark }) => remark)].map(sentenceOn) }
 }

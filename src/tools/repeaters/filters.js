@@ -1,7 +1,8 @@
 import { bandOf } from '../bands/bandOf.js'
+import { isClosedSomewhere } from '../bands/chart.js'
 import { formatMHz } from '../format.js'
 import { parseFrequency } from '../input/index.js'
-import { classMayTransmit } from './channel.js'
+import { verdictOn } from './channel.js'
 import { inputDoubt, inputOf } from './offsets.js'
 
 export const NO_FILTERS = { bands: [], modes: [], onAir: false, usable: false }
@@ -33,7 +34,9 @@ function byOutput (answer) {
 
 export function filterTest ({ bands, modes, onAir, usable }, station) {
   const inBand = byOutput(repeater => bands.includes(bandOf(repeater.outputMHz)))
-  const mayTransmit = byOutput(repeater => classMayTransmit(repeater, station))
+  const judge = repeater => verdictOn(repeater, station).usable
+  const sameEverywhere = byOutput(repeater => isClosedSomewhere(inputOf(repeater)) ? null : judge(repeater))
+  const mayTransmit = repeater => sameEverywhere(repeater) ?? judge(repeater)
   return repeater => !(onAir && repeater.offAir) &&
     (modes.length === 0 || modes.some(mode => repeater.mode.includes(mode))) &&
     (bands.length === 0 || inBand(repeater)) &&

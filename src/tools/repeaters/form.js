@@ -1,4 +1,3 @@
-import { bandOf } from '../bands/bandOf.js'
 import { formatMHz } from '../format.js'
 import { gridAt, gridCenter } from '../geo/grid.js'
 import { numberReadings, optional, parseFrequency, parseGrid, textUpTo, wholeNumberBetween } from '../input/index.js'
@@ -6,7 +5,7 @@ import { HIGHEST_COLOR_CODE, HIGHEST_RAN, readAccess } from './access.js'
 import { channelOf } from './channel.js'
 import { LONGEST_CALL, LONGEST_CITY, LONGEST_NOTES } from './cells.js'
 import { joinModes, readModes } from './modes.js'
-import { inputDoubt, toWholeHz, usualOffset } from './offsets.js'
+import { inputDoubt, outputFault, toWholeHz, usualOffset } from './offsets.js'
 import { hasPosition } from './position.js'
 import { formatTone, nearestCtcssTone } from './tones.js'
 
@@ -17,7 +16,8 @@ export const hasOffset = shift => shift in SIGNS
 
 function parseOutput (typed) {
   const { value, error } = parseFrequency(typed)
-  return error || !bandOf(value) ? { error: error ?? `${formatMHz(value)} MHz is not in an amateur band` } : { value }
+  const fault = error ?? outputFault(value)
+  return fault ? { error: fault } : { value }
 }
 
 function parseTone (typed) {
@@ -66,14 +66,14 @@ export function repeaterFields (repeater = BLANK) {
   }
 }
 
-// Gives the signed offset in MHz.
-export function readOffsetFields ({ outputMHz, shift, offset }, position) {
+// Gives the signed offset in MHz. `origin` has the repeater's position and source, where known.
+export function readOffsetFields ({ outputMHz, shift, offset }, origin) {
   if (!hasOffset(shift)) return { value: 0 }
   const [size] = numberReadings(offset)
   if (!size) return { error: 'Enter the offset in MHz, like 0.6' }
   if (/^\s*[+\-−–]/.test(offset) && Math.sign(size) !== SIGNS[shift]) return { error: `${offset.trim()} does not match the shift that you chose` }
   const offsetMHz = toWholeHz(Math.abs(size) * SIGNS[shift])
-  const doubt = inputDoubt({ outputMHz, offsetMHz, ...position })
+  const doubt = inputDoubt({ ...origin, outputMHz, offsetMHz })
   if (!doubt) return { value: offsetMHz }
   return { error: inputDoubt({ outputMHz, offsetMHz: offsetMHz / 1000 }) ? doubt : `Type it in MHz: ${Math.abs(size)} kHz is ${Math.abs(size) / 1000}` }
 }
@@ -84,7 +84,7 @@ const positionOf = ({ grid }, before) => !grid ? { lat: null, lon: null } : grid
 export function checkRepeater (values, before = BLANK) {
   const simplexDoubt = values.shift === 'simplex' && inputDoubt({ outputMHz: values.outputMHz, offsetMHz: 0 })
   if (simplexDoubt) return { outputMHz: simplexDoubt }
-  const { error } = readOffsetFields(values, positionOf(values, before))
+  const { error } = readOffsetFields(values, { ...positionOf(values, before), source: before.source })
   return error ? { offset: error } : {}
 }
 

@@ -38,7 +38,7 @@ test('a doubtful tone stays doubtful until one is typed', () => {
 })
 
 test.each([
-  [{ outputMHz: '462.65' }, 'not in an amateur band'], [{ offset: '600' }, '600 kHz is 0.6'], [{ offset: '' }, 'Enter the offset'], [{ offset: '+0.6' }, 'does not match'],
+  [{ outputMHz: '462.65' }, 'not an amateur frequency'], [{ offset: '600' }, '600 kHz is 0.6'], [{ offset: '' }, 'Enter the offset'], [{ offset: '+0.6' }, 'does not match'],
   [{ outputMHz: '447.1', shift: 'plus', offset: '5' }, 'outside the band'], [{ tone: '100.01' }, 'nearest tone is 100.0'], [{ tone: '023' }, 'D023'], [{ tone: 'CC1' }, 'no standard'],
-  [{ colorCode: '16' }, '0 to 15'], [{ mode: '' }, 'Choose a mode'], [{ outputMHz: '148', shift: 'simplex' }, 'edge']
+  [{ shift: 'plus' }, 'wrong sign'], [{ colorCode: '16' }, '0 to 15'], [{ mode: '' }, 'Choose a mode'], [{ outputMHz: '148', shift: 'simplex' }, 'edge']
 ])('refuses %j', (typed, words) => expect(submit(typed, LISTED).error).toContain(words))

@@ -1,5 +1,5 @@
 import { bandOf } from '../bands/bandOf.js'
-import { mergeDuplicates } from './merge.js'
+import { mergeDuplicates, mirrorsAmong } from './merge.js'
 import { isRepeaterBand } from './offsets.js'
 import { isBelievablePosition } from './position.js'
 
@@ -20,6 +20,10 @@ export function readListing (rows, readRow) {
     const reason = reasonToReject(repeater)
     if (reason) rejected.push({ row, reason })
     else rowOf.set(repeater, row)
+  }
+  for (const mirror of mirrorsAmong([...rowOf.keys()])) {
+    rejected.push({ row: rowOf.get(mirror), reason: 'duplicate' })
+    rowOf.delete(mirror)
   }
   const { repeaters, duplicates } = mergeDuplicates([...rowOf.keys()])
   for (const duplicate of duplicates) rejected.push({ row: rowOf.get(duplicate), reason: 'duplicate' })

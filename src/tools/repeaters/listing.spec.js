@@ -131,3 +131,10 @@ describeWithShared('recorded hearham lists', () => {
     expect(byId(15583)).toBeDefined()
   })
 })
+
+test('a repeater entered again with input and output swapped is a duplicate, but another station on that pair is not', () => {
+  const swapped = { outputFrequency: 146.34, inputFrequency: 146.94 }
+  const { repeaters, rejected } = readArd([ardRow(swapped), ardRow(), ardRow({ ...swapped, callsign: 'W1BBB' })])
+  expect(repeaters.map(({ call, outputMHz }) => [call, outputMHz])).toEqual([['W1AAA', 146.94], ['W1BBB', 146.34]])
+  expect(rejected).toMatchObject([{ row: swapped, reason: 'duplicate' }])
+})

@@ -2,7 +2,7 @@ import { groupBy } from '../collections.js'
 import { distanceKm } from '../geo/greatCircle.js'
 import { clipped, LONGEST_NOTES } from './cells.js'
 import { joinModes } from './modes.js'
-import { inputDoubt, usualOffset } from './offsets.js'
+import { inputDoubt, inputOf, usualOffset } from './offsets.js'
 
 // One list gives the town and another the mountain above it. Farther apart, they are sites of a linked system.
 const SAME_SITE_KM = 40
@@ -72,6 +72,15 @@ function groupsBySite (sameChannel) {
     else groups.push([repeater])
   }
   return groups
+}
+
+// Some lists enter a repeater twice, the second time with its input as the output. This finds those second entries.
+export function mirrorsAmong (entries) {
+  const byOutput = groupBy(entries, entry => entry.outputMHz)
+  const isUsual = entry => entry.offsetMHz === usualOffset(entry.outputMHz)
+  return entries.filter(entry => !isUsual(entry) && byOutput.get(inputOf(entry))?.some(other =>
+    isUsual(other) && inputOf(other) === entry.outputMHz && stationOf(other.call) === stationOf(entry.call) && isSameSite(other, entry)
+  ))
 }
 
 // Joins entries with the same call and output that lie close together. `duplicates` are the entries that went into another.

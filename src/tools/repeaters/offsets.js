@@ -21,19 +21,33 @@ export const toWholeHz = mhz => Math.round(mhz * 1e6) / 1e6
 
 export const inputOf = ({ outputMHz, offsetMHz }) => toWholeHz(outputMHz + offsetMHz)
 
+export const isListed = ({ source }) => source === 'hearham' || source === 'ard'
+
+// Why a frequency cannot be a repeater's, or null. ADIF has no band for 219–220 MHz, and 47 CFR 97.303(l) allows no repeater there.
+export function outputFault (mhz) {
+  if (bandOf(mhz)) return null
+  return `${formatMHz(mhz)} MHz is ${mhz >= 219 && mhz <= 220 ? 'only for fixed data links' : 'not an amateur frequency'}`
+}
+
 export const isRepeaterBand = band => band in SMALLEST_SPLIT_MHZ
 
-export const usualOffset = outputMHz => USUAL_OFFSETS.find(([low, high]) => outputMHz >= low && outputMHz <= high)?.[2] ?? null
+export const usualOffset = outputMHz => USUAL_OFFSETS.find(range => outputMHz >= range[0] && outputMHz <= range[1])?.[2] ?? null
 
 export const formatOffset = mhz => `${mhz < 0 ? '−' : '+'}${Math.abs(toWholeHz(mhz))}`
 
 export const isCrossBand = repeater => Math.abs(repeater.offsetMHz) >= SMALLEST_CROSS_BAND_MHZ && bandOf(inputOf(repeater)) !== bandOf(repeater.outputMHz)
 
+// Lists flip the sign for whole states. From 147.00 to 147.06 MHz both signs are in real use.
+function hasFlippedSign ({ outputMHz, offsetMHz }, band) {
+  const isFixedByPlan = band === '70cm' || (band === '2m' && (outputMHz < 147 || outputMHz > 147.06))
+  return isFixedByPlan && offsetMHz === -usualOffset(outputMHz)
+}
+
 // Why nobody should transmit on this repeater's input as it stands, or null.
 export function inputDoubt (repeater) {
   const { outputMHz, offsetMHz } = repeater
   const band = bandOf(outputMHz)
-  if (!band) return `${formatMHz(outputMHz)} MHz is not an amateur frequency.`
+  if (!band) return `${outputFault(outputMHz)}.`
   if (!Number.isFinite(offsetMHz)) return 'The offset is missing or is not a number.'
 
   const input = inputOf(repeater)
@@ -52,8 +66,9 @@ export function inputDoubt (repeater) {
   if (inputBand !== band && !(isRepeaterBand(inputBand) && size >= SMALLEST_CROSS_BAND_MHZ)) {
     return `${offset()} puts the input at ${formatMHz(input)} MHz, outside the band.`
   }
-  if (CLOSED_TO_REPEATERS.some(([low, high]) => input > low && input < high) && isInUnitedStates(repeater)) {
+  if (CLOSED_TO_REPEATERS.some(range => input > range[0] && input < range[1]) && isInUnitedStates(repeater)) {
     return `${offset()} puts the input at ${formatMHz(input)} MHz, where US repeaters are not allowed.`
   }
+  if (isListed(repeater) && hasFlippedSign(repeater, band) && isInUnitedStates(repeater)) return `${offset()} probably has the wrong sign.`
   return null
 }

@@ -15,6 +15,8 @@ const US_CALL = /^([KNW][A-Z]?|A[A-L])\d/
 
 export const hasPosition = ({ lat, lon }) => lat != null && lon != null
 
+export const pointOf = repeater => hasPosition(repeater) ? repeater : null
+
 export const isInUnitedStates = ({ lat, lon }) => US_BOXES.some(box => lat >= box[0] && lat <= box[1] && lon >= box[2] && lon <= box[3])
 
 // "San Jose, California", "TUCSON, AZ USA" and "Edinburg TX" all come out as "Town, ST". Other text is left alone.

@@ -54,6 +54,25 @@ test('where the starter list has nothing it offers simplex and the download', as
   await expectCalls(['W5AAA', 'W5TEN', 'W5BAD', 'W5DMR'])
 })
 
+test('with no signal and no coverage, it offers what works without one', async () => {
+  setOnline(false)
+  await startApp({ settings: TECHNICIAN, route: 'Repeaters' })
+  expect(await screen.findByText(/Download the full list when you have a signal/)).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Show map' })).toBeDisabled()
+  await press(/^Near /)
+  await type('Town or grid', 'bozeman')
+  expect(await screen.findByText('No such town in the list')).toBeVisible()
+  expect(screen.getByRole('button', { name: 'Use GPS' })).toBeVisible()
+  expect(screen.queryByRole('button', { name: 'Download the full list' })).toBeNull()
+})
+
+test('a traveler’s badge has the power limit of the repeater’s area', async () => {
+  const inPhoenix = hearhamRow({ callsign: 'W7AAA', city: 'Phoenix, AZ', latitude: 33.45, longitude: -112.07, frequency: 442100000, offset: 5e6 })
+  await startApp({ settings: TECHNICIAN, before: () => downloadList([inPhoenix]), route: 'Repeaters' })
+  await type('Call or frequency', 'W7AAA')
+  expect(await screen.findByText('Yours · 50 W PEP')).toBeVisible()
+})
+
 test('a failed update says why, and removing the download asks first', async () => {
   await startApp({ settings: TECHNICIAN, before: () => downloadList(), route: 'RepeaterLists' })
   answerWith(HEARHAM_URL, '<html>')

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { useCallback, useMemo, useState } from 'react'
 import { useSelector } from 'react-redux'
 import { findRepeaters, selectRepeaterSearch } from '../../../../store/repeaters'
 import { useSavedRepeaters } from '../../../../store/savedRepeaters'
@@ -8,7 +8,7 @@ import { IconButton, ListScreen, Loading, Notice, Stack, useAppBar } from '../..
 import { useStation } from '../../../../ui/radio/useStation'
 import { RepeaterRow } from '../components/RepeaterRow'
 import { useAnswer } from '../components/useAnswer'
-import { ListStatus } from './components/ListStatus'
+import { ListGap, ListStamp } from './components/ListStatus'
 import { NoPlace } from './components/NoPlace'
 import { NothingFound } from './components/NothingFound'
 import { RepeaterMap } from './components/RepeaterMap'
@@ -28,16 +28,15 @@ export default function DirectoryScreen ({ navigation }) {
   const center = place ?? homePoint
   const radiusKm = station.distanceUnit === 'km' ? radius : radius * KM_PER_MILE
 
-  const list = useRef(null)
-  useEffect(() => { list.current?.scrollToOffset({ offset: 0, animated: false }) }, [center])
-
   const answer = useAnswer(useMemo(
     () => findRepeaters({ center, radiusKm, text, sort, filters: { ...filters, usable: filters.usable && station.licenseClass !== 'none' }, station, saved }),
     [center, radiusKm, text, sort, filters, station, saved]
   ))
   const found = answer?.found
   const results = found?.results
-  const hasMap = showsMap && Boolean(center) && results?.length > 0
+  const hasResults = results?.length > 0
+  const canMap = Boolean(center) && hasResults
+  const hasMap = showsMap && canMap
   const picked = useMemo(() => hasMap && pickedIds ? results.filter(entry => pickedIds.has(keyOf(entry))) : [], [hasMap, pickedIds, results])
   const shown = picked.length ? picked : results
 
@@ -55,22 +54,25 @@ export default function DirectoryScreen ({ navigation }) {
   useAppBar({
     actions: useMemo(() => (
       <>
-        <IconButton color="onAppBar" icon={showsMap ? 'format-list-bulleted' : 'map-outline'} label={showsMap ? 'Hide map' : 'Show map'} disabled={!center} onPress={() => setShowsMap(!showsMap)} />
+        <IconButton color="onAppBar" icon={hasMap ? 'format-list-bulleted' : 'map-outline'} label={hasMap ? 'Hide map' : 'Show map'} disabled={!canMap} onPress={() => setShowsMap(!hasMap)} />
         <IconButton color="onAppBar" icon="star-outline" label="Saved repeaters" onPress={() => navigation.navigate('SavedRepeaters')} />
       </>
-    ), [navigation, showsMap, center])
+    ), [navigation, hasMap, canMap])
   })
 
+  // Where there is a map or nothing to list, that comes first and the credit last.
+  const isStampFirst = hasResults && !hasMap
   const header = (
     <Stack padded gap={0.5}>
-      <SearchControls onSearch={setText} />
+      <SearchControls onSearch={setText} hasFilters={Boolean(center || found)} />
       {savedError && <Notice tone="bad" action={{ label: 'Try again', onPress: retry }}>Your saved repeaters did not open, so they are not shown.</Notice>}
-      {answer && !hasMap && <ListStatus answer={answer} />}
+      {answer && <ListGap answer={answer} />}
+      {isStampFirst && <ListStamp download={answer.download} />}
       {hasMap && <RepeaterMap key={`${center.lat} ${center.lon} ${radiusKm}`} center={center} radiusKm={radiusKm} results={results} picked={picked} onPick={entries => setPickedIds(entries && new Set(entries.map(keyOf)))} />}
       {found && <ResultSummary found={found} pickedCount={picked.length} onUnpick={() => setPickedIds(null)} onExport={() => navigation.navigate('RepeaterExport', { entries: shown })} />}
     </Stack>
   )
   const empty = !answer ? <Loading /> : found ? <NothingFound found={found} text={text.trim()} center={center} onOpen={open} /> : <NoPlace />
-  const footer = hasMap ? <Stack padded><ListStatus answer={answer} /></Stack> : null
-  return <ListScreen listRef={list} header={header} footer={footer} empty={empty} data={shown ?? []} keyExtractor={keyOf} renderItem={renderRow} />
+  const footer = answer && !isStampFirst ? <Stack padded><ListStamp download={answer.download} /></Stack> : null
+  return <ListScreen resetKey={center} header={header} footer={footer} empty={empty} data={shown ?? []} keyExtractor={keyOf} renderItem={renderRow} />
 }

@@ -33,7 +33,7 @@ function Editor ({ before, onSave }) {
     }
   })
   const { outputMHz } = form.values
-  const offsetMHz = outputMHz && readOffsetFields(form.values).value
+  const { value: offsetMHz, error: offsetDoubt } = outputMHz ? readOffsetFields(form.values, before) : {}
   const modes = form.typed.mode.split('/')
 
   return (
@@ -45,7 +45,7 @@ function Editor ({ before, onSave }) {
         <NumberField
           label="Offset"
           unit="MHz"
-          hint={offsetMHz ? `${isProposing ? 'The usual one here. ' : ''}You transmit on ${formatMHz(inputOf({ outputMHz, offsetMHz }))} MHz.` : null}
+          hint={offsetMHz ? `${isProposing ? 'The usual one here. ' : ''}You transmit on ${formatMHz(inputOf({ outputMHz, offsetMHz }))} MHz.` : before && offsetDoubt}
           {...changing('offset', () => setIsProposing(false))}
         />
       )}

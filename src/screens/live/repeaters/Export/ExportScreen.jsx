@@ -1,9 +1,9 @@
-import { useMemo, useState } from 'react'
+import { useEffect, useMemo, useState } from 'react'
 import { shareTextFile } from '../../../../platform/files'
 import { formatCount, formatNumber, localDay } from '../../../../tools/format'
-import { MOST_CHANNELS, writeChirpCsv } from '../../../../tools/repeaters/chirp'
-import { exportRemarks, nearestOf } from '../../../../tools/repeaters/exportPlan'
-import { Button, ChoiceChips, Notice, Panel, Screen, Section, Stack, Text, useFeedback } from '../../../../ui'
+import { MOST_CHANNELS } from '../../../../tools/repeaters/chirp'
+import { nearestOf, planExport } from '../../../../tools/repeaters/exportPlan'
+import { Button, ChoiceChips, nextFrame, Notice, Panel, Screen, Section, Stack, Text, useFeedback } from '../../../../ui'
 import { useStation } from '../../../../ui/radio/useStation'
 
 // Common memory sizes of handhelds.
@@ -18,15 +18,20 @@ export default function ExportScreen ({ route }) {
   const most = Math.min(entries.length, MOST_CHANNELS)
   const [count, setCount] = useState(most > 200 ? 127 : most)
   const [toneSquelch, setToneSquelch] = useState(false)
-  const repeaters = useMemo(() => nearestOf(entries, count), [entries, count])
-  const remarks = useMemo(() => exportRemarks(repeaters, station), [repeaters, station])
+  const [remarks, setRemarks] = useState([])
+  const plan = useMemo(() => planExport(nearestOf(entries, count), { ...station, toneSquelch }, nextFrame), [entries, count, station, toneSquelch])
+  useEffect(() => {
+    let isLatest = true
+    plan.then(planned => isLatest && setRemarks(planned.remarks))
+    return () => { isLatest = false }
+  }, [plan])
   const which = entries[0].km == null ? 'First' : 'Nearest'
   const sizes = [...SIZES.filter(size => size < most), most].map(value => ({ value, label: `${value === entries.length ? 'All' : which} ${value}` }))
 
-  const share = () => tryTo(() => shareTextFile({
+  const share = () => tryTo(async () => shareTextFile({
     name: `repeaters-${localDay(Date.now())}.csv`,
     mimeType: 'text/csv',
-    text: writeChirpCsv(repeaters, { ...station, toneSquelch })
+    text: (await plan).text
   }))
 
   return (
@@ -41,7 +46,7 @@ export default function ExportScreen ({ route }) {
         <Text variant="bodySmall" muted>
           {toneSquelch
             ? 'Mutes all but the tone that a repeater is listed as sending. Where the list is wrong, you will not hear it.'
-            : 'You hear everything on the frequency. Only a repeater listed as sending its DCS code gets DCS both ways.'}
+            : 'You hear everything on the frequency.'}
         </Text>
       </Stack>
       {remarks.length > 0 && <Section title="In this file">{remarks.map(remark => <Notice key={remark} tone="caution">{remark}</Notice>)}</Section>}

@@ -4,7 +4,7 @@ import { pickTextFile } from '../../../../platform/files'
 import { importRepeaters, useSavedRepeaters } from '../../../../store/savedRepeaters'
 import { formatCount, formatNumber } from '../../../../tools/format'
 import { LARGEST_CHIRP_MEGABYTES, readChirpCsv } from '../../../../tools/repeaters/chirpImport'
-import { Button, ChoiceChips, EmptyState, Inline, ListScreen, Notice, Row, Screen, Stack, Text, useFeedback, WhenReady } from '../../../../ui'
+import { Button, ChoiceChips, EmptyState, Inline, ListScreen, nextFrame, Notice, Row, Screen, Stack, Text, useFeedback, WhenReady } from '../../../../ui'
 import { RepeaterRow } from '../components/RepeaterRow'
 
 const keyOf = (item, index) => String(index)
@@ -50,7 +50,7 @@ export default function ImportScreen ({ navigation }) {
     const picked = await pickTextFile({ maxMegabytes: LARGEST_CHIRP_MEGABYTES })
     if (!picked) return
     setFile(null)
-    const { error, ...rows } = readChirpCsv(picked.text, records)
+    const { error, ...rows } = await readChirpCsv(picked.text, records, nextFrame)
     if (error) setFailure(error)
     else setFile({ name: picked.name, ...rows })
   })

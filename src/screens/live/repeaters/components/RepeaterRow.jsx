@@ -14,7 +14,7 @@ export const RepeaterRow = memo(function RepeaterRow ({ entry, from, onPress }) 
   const { bandColor } = useTheme()
   const { repeater, saved } = entry
   const settings = [!repeater.receiveOnly && describeOffset(repeater), hasAnalogMode(repeater) && describeTone(repeater), ...digitalCodesOf(repeater), repeater.mode]
-  const settingsLine = <Text variant="bodyMedium" style={STYLES.shrinking}>{settings.filter(Boolean).join('  ·  ')}</Text>
+  const settingsLine = <Text variant="bodyMedium" style={STYLES.shrinking}>{settings.filter(Boolean).join('\u00a0\u00a0·  ')}</Text>
   const place = [saved && 'Saved', repeater.city].filter(Boolean).join(' · ')
   return (
     <Row testID="repeater-row" onPress={onPress && (() => onPress(entry))}>

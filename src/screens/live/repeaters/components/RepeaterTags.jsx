@@ -1,5 +1,6 @@
 import { disagreementsOf } from '../../../../tools/repeaters/cautions'
 import { channelOf, dialModeOf } from '../../../../tools/repeaters/channel'
+import { pointOf } from '../../../../tools/repeaters/position'
 import { Inline, Tag } from '../../../../ui'
 import { PrivilegeBadge } from '../../../../ui/radio/PrivilegeBadge'
 
@@ -16,7 +17,7 @@ export function RepeaterTags ({ repeater, plain }) {
       {Boolean(unreadTone) && !send && <Tag tone="caution" icon="alert-outline" label="Doubtful tone" />}
       {Boolean(inputDoubt) && <Tag tone="caution" icon="alert-outline" label="Doubtful input" />}
       {repeater.receiveOnly && <Tag tone="closed" icon="headphones" label="Listen only" />}
-      <PrivilegeBadge plain={plain} mhz={transmitMHz} mode={dialModeOf(repeater)} />
+      <PrivilegeBadge plain={plain} mhz={transmitMHz} mode={dialModeOf(repeater)} point={pointOf(repeater)} />
     </Inline>
   )
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
-import { watchOnline } from '../../../../../platform/network'
+import { View } from 'react-native'
 import { STARTER } from '../../../../../store/repeaters'
 import { TOUCH_TARGET, useStyles } from '../../../../../styles'
 import { formatDay, localDay } from '../../../../../tools/format'
 import { SOURCE_NAMES } from '../../../../../tools/repeaters/listing'
 import { Icon, Inline, Notice, Text, Touchable } from '../../../../../ui'
+import { useDownloadOffer } from '../../components/useDownloadOffer'
 
 // Past this, the nearest row is probably across a state line.
 const COVERED_KM = 40
@@ -17,33 +17,35 @@ function gapInStarter ({ found, isDamaged }) {
   return isUncovered ? `The built-in list has little or nothing here: it covers ${STARTER.states.length} states.` : null
 }
 
-// Which lists answered and how old they are, and the offer of the full one.
-export function ListStatus ({ answer }) {
+// Says where the built-in list falls short, and offers the full one.
+export function ListGap ({ answer }) {
+  const { action, advice } = useDownloadOffer()
+  const gap = !answer.download && gapInStarter(answer)
+  return gap ? <Notice tone="caution" icon="map-marker-question-outline" action={action}>{gap}{advice}</Notice> : null
+}
+
+// Which lists answered and how old they are.
+export function ListStamp ({ download }) {
   const styles = useStyles(stylesFor)
   const navigation = useNavigation()
-  const [isOnline, setIsOnline] = useState(true)
-  useEffect(() => watchOnline(setIsOnline), [])
-
-  const { download } = answer
-  const gap = !download && gapInStarter(answer)
+  const { isOnline } = useDownloadOffer()
   const day = download ? localDay(download.fetchedAt) : STARTER.listedOn
+  if (!day) return isOnline ? null : <Notice tone="caution" icon="cloud-off-outline">No saved data yet – connect to load</Notice>
+
   const credit = [download && SOURCE_NAMES.hearham, STARTER.total > 0 && SOURCE_NAMES.ard].filter(Boolean).join(' and ')
   return (
-    <>
-      {!isOnline && <Notice tone="caution" icon="cloud-off-outline">{day ? 'Offline – showing saved data' : 'No saved data yet – connect to load'}</Notice>}
-      {gap && <Notice tone="caution" icon="map-marker-question-outline" action={{ label: 'Download the full list', onPress: () => navigation.navigate('RepeaterLists', { download: true }) }}>{gap}</Notice>}
-      {day && (
-        <Touchable accessibilityHint="Opens the repeater lists" style={styles.stamp} onPress={() => navigation.navigate('RepeaterLists')}>
-          <Text variant="bodySmall" muted style={styles.words}>
-            {credit}{download ? '' : `, ${STARTER.states.length} states`}. Last updated {formatDay(day)}.
-          </Text>
-          <Inline gap={0.5}>
-            <Icon name={download ? 'refresh' : 'download'} size={20} color="primary" />
-            <Text variant="labelLarge" color="primary">{download ? 'Update' : 'Get more'}</Text>
-          </Inline>
-        </Touchable>
+    <Touchable accessibilityHint="Opens the repeater lists" style={styles.stamp} onPress={() => navigation.navigate('RepeaterLists')}>
+      <View style={styles.words}>
+        {!isOnline && <Text variant="labelLarge" color="tertiary">Offline – showing saved data</Text>}
+        <Text variant="bodySmall" muted>{credit}{download ? '' : `, ${STARTER.states.length} states`}. Last updated {formatDay(day)}.</Text>
+      </View>
+      {isOnline && (
+        <Inline gap={0.5}>
+          <Icon name={download ? 'refresh' : 'download'} size={20} color="primary" />
+          <Text variant="labelLarge" color="primary">{download ? 'Update' : 'Get more'}</Text>
+        </Inline>
       )}
-    </>
+    </Touchable>
   )
 }
 
@@ -53,6 +55,7 @@ const stylesFor = ({ colors, space, radius }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: space(0.5),
     paddingHorizontal: space(1.5),
     paddingVertical: space(0.75),

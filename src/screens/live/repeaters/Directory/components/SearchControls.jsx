@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { RADII, repeaterSearchChanged, selectRepeaterSearch } from '../../../../../store/repeaters'
 import { TOUCH_TARGET, useStyles } from '../../../../../styles'
@@ -28,7 +28,7 @@ function PlaceButton ({ name }) {
   )
 }
 
-export function SearchControls ({ onSearch }) {
+export function SearchControls ({ onSearch, hasFilters }) {
   const styles = useStyles(stylesFor)
   const dispatch = useDispatch()
   const navigation = useNavigation()
@@ -53,11 +53,11 @@ export function SearchControls ({ onSearch }) {
     <>
       <Inline spread>
         <PlaceButton name={place?.name ?? homeGrid} />
-        <Chip label={`${radius} ${distanceUnit}`} aria-label={`Radius, ${radius} ${distanceUnit}`} {...menu('radius')} />
+        {hasFilters && <Chip label={`${radius} ${distanceUnit}`} aria-label={`Radius, ${radius} ${distanceUnit}`} {...menu('radius')} />}
       </Inline>
       {openMenu === 'radius' && <ChoiceChips hideLabel label="Radius" options={RADII.map(value => ({ value, label: `${value} ${distanceUnit}` }))} value={radius} onChange={chooseRadius} />}
       <SearchField label="Call or frequency" placeholder="Call or MHz" onSearch={onSearch} />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.edgeToEdge}>
+      {hasFilters && (
         <View style={styles.filters}>
           <Chip label="I can use it" selected={filters.usable} onPress={() => setFilters({ usable: !filters.usable })} />
           {Object.entries(CHOICES).map(([name, { label, nameOf }]) => {
@@ -66,8 +66,8 @@ export function SearchControls ({ onSearch }) {
           })}
           <Chip label="On air" selected={filters.onAir} onPress={() => setFilters({ onAir: !filters.onAir })} />
         </View>
-      </ScrollView>
-      {choices && (
+      )}
+      {hasFilters && choices && (
         <View role="group" aria-label={choices.label} style={styles.menu}>
           {choices.values.map(value => (
             <Chip key={value} label={choices.nameOf(value)} selected={filters[openMenu].includes(value)} onPress={() => setFilters({ [openMenu]: toggled(filters[openMenu], value) })} />
@@ -84,7 +84,6 @@ export function SearchControls ({ onSearch }) {
 const stylesFor = ({ colors, space, radius }) => ({
   place: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: space(0.5) },
   placeName: { flexShrink: 1 },
-  edgeToEdge: { marginHorizontal: -space(2) },
-  filters: { flexDirection: 'row', gap: space(0.75), paddingHorizontal: space(2) },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space(0.75) },
   menu: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space(1), paddingHorizontal: space(1), paddingVertical: space(0.5), borderRadius: radius, backgroundColor: colors.elevation.level1 }
 })
