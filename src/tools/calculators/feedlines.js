@@ -64,7 +64,7 @@ export const feedlineImpedance = {
   icon: 'cable-data',
   methodLabel: 'Work out',
   methods: [{
-    label: 'Quarter-wave section',
+    label: 'Quarter wave',
     fields: [loadOhms('100'), lineOhms, frequency, velocityFactor('0.66')],
     formulas: ['Z = √(Z load × Z line)', 'Length (m) = 299.792 ÷ f × VF ÷ 4'],
     compute: ({ loadOhms, lineOhms, mhz, velocityFactor }) => [

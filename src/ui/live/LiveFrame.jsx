@@ -15,9 +15,9 @@ const CAUSES = {
 
 const causeOf = ({ failure, source }) => [CAUSES[failure?.kind]?.(source), failure?.detail].filter(Boolean).join(' ')
 
-function Stamp ({ live: { payload, fetchedAt, credit, isLoading, refresh } }) {
+function Stamp ({ live: { payload, fetchedAt, credit, failure, isLoading, refresh } }) {
   const { colors } = useTheme()
-  if (!payload) return <Text variant="bodySmall" muted style={STYLES.credit}>{credit}</Text>
+  if (!payload) return <Text variant="bodySmall" muted style={failure?.kind !== 'refused' && STYLES.underEmptyState}>{credit}</Text>
   return (
     <View style={STYLES.stamp}>
       <View style={STYLES.words}>
@@ -58,6 +58,6 @@ export function LiveFrame ({ live, refusalAction, children }) {
 const STYLES = {
   stamp: { flexDirection: 'row', alignItems: 'center' },
   words: { flex: 1 },
-  credit: { textAlign: 'center' },
+  underEmptyState: { textAlign: 'center' },
   spinner: { width: TOUCH_TARGET, height: TOUCH_TARGET }
 }

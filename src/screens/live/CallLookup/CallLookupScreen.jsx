@@ -57,7 +57,7 @@ function CallLookup ({ givenCall }) {
             <EmptyState
               icon="account-search-outline"
               title="Who is that station?"
-              message={`US calls need no account.${hasAccount ? '' : ' The rest of the world needs your own at QRZ.com or HamQTH.com.'}`}
+              message={`US calls need no account.${hasAccount ? '' : ' For the rest of the world, use your own QRZ.com or HamQTH.com account.'}`}
               action={!hasAccount && { kind: 'text', ...addAccount }}
             />
           )}

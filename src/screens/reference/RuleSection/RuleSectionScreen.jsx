@@ -25,8 +25,8 @@ function SectionText ({ section, ...shown }) {
   return (
     <Screen flush scrollRef={scrollRef}>
       <Stack gap={0} {...contentProps}>
-        <Stack padded gap={0.25}>
-          <MarkedText role="heading" variant="titleLarge" text={section.title} terms={shown.terms} />
+        <Stack padded gap={0.25} style={{ paddingTop: 16 }}>
+          <MarkedText role="heading" variant="titleLarge" maxFontSizeMultiplier={1.6} text={section.title} terms={shown.terms} />
           <Text variant="bodySmall" muted>47 CFR Part 97 as of {formatDay(PART_97.asOf)}</Text>
         </Stack>
         {section.blocks.length === 0 && <Stack padded><Text muted>The FCC keeps these section numbers free. They hold no rules.</Text></Stack>}

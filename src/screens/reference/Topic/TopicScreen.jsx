@@ -57,6 +57,6 @@ function Entry ({ heading, term, text, cite, terms, termWidth }) {
 
 const stylesFor = ({ colors, space, fontScale }) => ({
   heading: { paddingTop: space(1.5) },
-  definition: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space(1), paddingBottom: space(1), borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
+  definition: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space(2), paddingBottom: space(1), borderBottomWidth: 1, borderBottomColor: colors.outlineVariant },
   meaning: { flexGrow: 1, flexShrink: 1, flexBasis: 150 * fontScale }
 })

@@ -59,9 +59,9 @@ export default function MorseScreen () {
     change(value)
   }
 
+  const playLabel = drill.sent ? 'Next' : 'Play'
   const footer = (
     <>
-      {!sound.isValid && <Notice tone="bad">Fix the speed or tone first.</Notice>}
       {player.failure && <Notice tone="bad">{player.failure}</Notice>}
       <Inline>
         {drill.sent && (player.isPlaying
@@ -69,7 +69,7 @@ export default function MorseScreen () {
           : <Button kind="outlined" icon="replay" label="Replay" disabled={!sound.isValid} onPress={() => send(drill.sent)} />)}
         {isAwaitingCopy
           ? <Button grow icon="check" label="Check" onPress={check} />
-          : <Button grow icon="play" label={drill.sent ? 'Next' : 'Play'} disabled={!sound.isValid} onPress={sendNext} />}
+          : <Button grow icon="play" label={sound.isValid ? playLabel : 'Fix the speed or tone'} disabled={!sound.isValid} onPress={sendNext} />}
       </Inline>
     </>
   )

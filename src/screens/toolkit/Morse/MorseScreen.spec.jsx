@@ -83,7 +83,7 @@ test('speeds outside 5 to 40, or effective above character, play nothing', async
   expect(screen.getByText(/from 5 to 40/)).toBeOnTheScreen()
   await type('Character speed', '8')
   expect(screen.getByText(/cannot be above the character speed/)).toBeOnTheScreen()
-  await press('Play')
+  await press('Fix the speed or tone')
   await press('Hear K')
   expect(speaker.played).toEqual([])
 })

@@ -6,7 +6,7 @@ export function ReferenceRow ({ item, terms, onOpen }) {
   return (
     <Row right={<Icon name="chevron-right" />} onPress={() => onOpen(item)}>
       {Boolean(label) && <MarkedText variant="monoSmall" color="primary" text={label + (paragraph ?? '')} terms={terms} />}
-      <MarkedText variant="titleMedium" text={title} terms={terms} />
+      <MarkedText variant="titleMedium" maxFontSizeMultiplier={1.8} text={title} terms={terms} />
       {Boolean(excerpt) && <MarkedText variant="bodyMedium" muted text={excerpt} terms={terms} />}
     </Row>
   )

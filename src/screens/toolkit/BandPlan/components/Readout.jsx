@@ -50,7 +50,7 @@ function RuleLinks ({ cites }) {
   const navigation = useNavigation()
   return (
     <Inline gap={1.5} style={styles.rules}>
-      <Text variant="bodySmall" muted style={styles.rulesTitle}>{cites.length === 1 ? 'Rule' : 'Rules'}</Text>
+      <Text variant="bodySmall" muted>{cites.length === 1 ? 'Rule' : 'Rules'}</Text>
       {cites.map(cite => (
         <TapTarget key={cite} label={`Read rule ${cite}`} onPress={() => navigation.navigate('RuleSection', readCitations(cite)[0])}>
           <Text variant="labelLarge" color="primary" style={styles.link}>{`§${cite}`}</Text>
@@ -80,7 +80,6 @@ const stylesFor = ({ colors, space }) => ({
   panel: { paddingBottom: 0 },
   detail: { paddingTop: space(0.25) },
   rules: { rowGap: 0, borderTopWidth: 1, borderTopColor: colors.outlineVariant },
-  rulesTitle: { flexGrow: 1 },
   link: { textDecorationLine: 'underline' },
   condition: { flexDirection: 'row', gap: space(1) },
   conditionText: { flex: 1 }

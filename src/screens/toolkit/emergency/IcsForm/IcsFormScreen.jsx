@@ -6,8 +6,8 @@ export default function IcsFormScreen ({ route: { params: { id } } }) {
   useAppBar({ title: `ICS ${id}` })
   return (
     <Screen flush>
-      <Stack padded>
-        <Text role="heading" variant="titleLarge">{title}</Text>
+      <Stack padded style={{ paddingTop: 16 }}>
+        <Text role="heading" variant="titleLarge" maxFontSizeMultiplier={1.6}>{title}</Text>
         <Text>{purpose}</Text>
       </Stack>
       <Section flush title="Who fills it in">
