@@ -1,3 +1,4 @@
+import { formatUtcTime } from '../format.js'
 import { dayOf, gridOf, joinText, textOf } from './values.js'
 import { readXml } from './xml.js'
 
@@ -39,7 +40,8 @@ function qrzStation (record) {
 
 export function readQrz (text) {
   const { Session: session, Callsign: record } = readXml(text, 'QRZDatabase')
-  const error = textOf(session?.Error)
+  // A lockout's end may come in epoch seconds.
+  const error = textOf(session?.Error)?.replace(/until (\d{10})$/, (_, seconds) => `until ${formatUtcTime(seconds * 1000)}`)
   return { outcome: outcomeOf(error, QRZ_ERRORS), session: textOf(session?.Key), station: qrzStation(record), notice: error ?? textOf(session?.Message) }
 }
 

@@ -135,3 +135,8 @@ test.each([
 ])('a %s reply cut off at any point is refused', (_name, read, reply) => {
   for (let length = 0; length < reply.trim().length; length++) expect(() => read(reply.slice(0, length))).toThrow()
 })
+
+test('a QRZ lockout in epoch seconds is told as a time', () => {
+  expect(readQrz(qrzReply({ Error: 'Username/password incorrect - blocked until 1783000000' })))
+    .toMatchObject({ outcome: 'refused', notice: 'Username/password incorrect - blocked until Jul 2, 2026, 13:46 UTC' })
+})
