@@ -30,12 +30,12 @@ export const MEMORY = {
 }
 
 export const CHOICE = {
-  horizon: 1.8, // the gain is measured at the exam, or this far ahead if that is sooner
+  horizon: 1.6, // the gain is measured at the exam, or this far ahead if that is sooner
   nearExam: 5.5, // with this long to go, the weights marked "far" apply by half
   worthPower: 1.5, // above 1, since a question of a large group may never repay its reviews
-  leastGain: 0.015,
+  leastGain: 0.008,
   sameSittingPenalty: 0.6,
   streakPenalty: 0.6, // far
   unseenPenalty: 0.5, // far
-  probing: 150 // far
+  probing: 130 // far
 }
