@@ -21,4 +21,6 @@ export function primerOf (group) {
   return current > group.questions.length / 2 ? PRIMER_FILES[group.id.slice(0, 2)]()[group.id] : null
 }
 
-export const searchIndexOf = weakMapMemoize(edition => indexQuestions(poolOf(edition).questions, question => explanationOf(question)?.text))
+// By subelement, so that the browser can build it a part at a time without dropping a frame.
+export const searchIndexPart = weakMapMemoize(subelement => indexQuestions(subelement.questions, question => explanationOf(question)?.text))
+export const searchIndexOf = weakMapMemoize(edition => poolOf(edition).subelements.flatMap(subelement => searchIndexPart(subelement)))

@@ -35,7 +35,7 @@ describe('the fields of a contact', () => {
 
   test.each([
     ['call', '///', /between two parts/],
-    ['freqMHz', '27.185', /27.185 MHz is in no amateur band/],
+    ['freqMHz', '27.185', /27.185 MHz is in no amateur band that a log can hold/],
     ['mode', '', /Enter a mode/],
     ['mode', 'data', /Name the exact one/],
     ['rstSent', 'loud', /59, 599/],

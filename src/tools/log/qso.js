@@ -8,7 +8,7 @@ const EARLIEST_ADIF_TIME = Date.UTC(1930, 0, 1)
 
 function parseBandFrequency (typed) {
   const parsed = parseFrequency(typed)
-  return parsed.error || bandOf(parsed.value) ? parsed : { error: `${formatMHz(parsed.value)} MHz is in no amateur band` }
+  return parsed.error || bandOf(parsed.value) ? parsed : { error: `${formatMHz(parsed.value)} MHz is in no amateur band that a log can hold` }
 }
 
 function parseReport (typed) {

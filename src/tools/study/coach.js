@@ -68,6 +68,7 @@ export function createCoach ({ questions, passMark, examAt = null, attempts = []
       hasEvidence,
       answersUntilEvidence: answersUntilEvidence(beliefs),
       chanceNow,
+      likelyScore: today.groupMeans.reduce((sum, mean) => sum + mean),
       chanceOnDay: onDay && passChanceOf(onDay, passMark),
       ready: beliefs.gradedAnswers >= ANSWERS_FOR_EVIDENCE && chanceNow >= READY_CHANCE && isSafe(onDay ?? forecastAt(now, READY_LASTS_DAYS)),
       answersToday: answersToday(now),

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react'
 import { useSelector } from 'react-redux'
-import { searchIndexOf, selectBookmarks } from '../../../store/study'
+import { searchIndexOf, searchIndexPart, selectBookmarks } from '../../../store/study'
 import { formatCount } from '../../../tools/format'
 import { searchTerms } from '../../../tools/search'
 import { searchQuestions } from '../../../tools/study/questionSearch'
@@ -9,8 +9,8 @@ import { studyScreen, useProgress, useStudy } from '../components/StudyScope'
 import { FoundQuestion } from './components/FoundQuestion'
 import { OutlineItem } from './components/OutlineItem'
 
-// After the screen has slid in, and before anyone can have typed.
-const INDEX_DELAY_MS = 400
+// The search index is ready, a part at a time, before anyone can have typed.
+const INDEX_STEP_MS = 50
 
 const kindOf = item => item.groups ? 'subelement' : item.questions ? 'group' : 'question'
 
@@ -24,9 +24,9 @@ export default studyScreen(function BrowserScreen () {
   const isOutline = terms.length === 0 && !onlyBookmarked
 
   useEffect(() => {
-    const timer = setTimeout(() => searchIndexOf(edition), INDEX_DELAY_MS)
-    return () => clearTimeout(timer)
-  }, [edition])
+    const timers = pool.subelements.map((subelement, step) => setTimeout(() => searchIndexPart(subelement), (step + 1) * INDEX_STEP_MS))
+    return () => timers.forEach(timer => clearTimeout(timer))
+  }, [pool])
 
   const items = useMemo(() => {
     if (isOutline) return pool.subelements.flatMap(subelement => [subelement, ...subelement.groups])

@@ -34,6 +34,7 @@ test('too little evidence shows no figure', async () => {
 test('someone who knows it all is ready, and still not at 100%', async () => {
   await startApp({ before: answering(150, () => true) })
   expect(screen.getByLabelText(/^Chance of passing now: 9\d%$/)).toBeOnTheScreen()
+  expect(screen.getByText(/^Likely score today: 3[3-5] of 35. A pass is 26/)).toBeOnTheScreen()
   expect(screen.getByText('You are ready for the exam.')).toBeOnTheScreen()
 })
 

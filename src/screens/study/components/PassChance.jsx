@@ -2,9 +2,11 @@ import { useStyles } from '../../../styles'
 import { formatCount } from '../../../tools/format'
 import { formatChance } from '../../../tools/study/chance'
 import { Fact, Inline, Notice, Stack, Text } from '../../../ui'
+import { useStudy } from './StudyScope'
 
-export function PassChance ({ outlook: { hasEvidence, answersUntilEvidence, chanceNow, chanceOnDay, ready } }) {
+export function PassChance ({ outlook: { hasEvidence, answersUntilEvidence, chanceNow, chanceOnDay, likelyScore, ready } }) {
   const styles = useStyles(stylesFor)
+  const { examLength, passMark } = useStudy().pool
   if (!hasEvidence) {
     return (
       <Stack gap={0.5}>
@@ -21,6 +23,8 @@ export function PassChance ({ outlook: { hasEvidence, answersUntilEvidence, chan
           <Stack style={styles.half}><Fact variant="displaySmall" color="onSurfaceVariant" label="On exam day, with no more study" value={formatChance(chanceOnDay)} /></Stack>
         )}
       </Inline>
+      {/* The chance stays near zero for the first days, while the score already moves. */}
+      <Text variant="bodyMedium">Likely score today: {Math.round(likelyScore)} of {examLength}. A pass is {passMark}.</Text>
       {ready && <Notice tone="good">You are ready for the exam.</Notice>}
     </Stack>
   )
