@@ -1,24 +1,49 @@
+const { spawnSync } = require('node:child_process')
 const fs = require('node:fs')
 const path = require('node:path')
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
 
-const ON_WEB = {
+const ICONS = '@react-native-vector-icons/material-design-icons'
+const ALIASES = {
+  // The native builds and the preview's page already carry the font, which the package's main file would add again.
+  [ICONS]: `${ICONS}/static`,
+  // The files that Paper's Babel plugin picks from. A second copy of Paper would not see the theme.
+  'react-native-paper': 'react-native-paper/lib/module/index.js'
+}
+const WEB_ALIASES = {
+  ...ALIASES,
   'react-native': 'react-native-web',
   'react-native/Libraries/Image/AssetRegistry': 'react-native-web/dist/modules/AssetRegistry'
 }
 
+const defaults = getDefaultConfig(__dirname)
+const inProject = name => path.join(__dirname, name)
+
 function resolveRequest (context, name, platform) {
-  if (platform !== 'web') return context.resolveRequest(context, name, platform)
-  return context.resolveRequest({ ...context, preferNativePlatform: false }, ON_WEB[name] ?? name, platform)
+  if (platform !== 'web') return context.resolveRequest(context, ALIASES[name] ?? name, platform)
+  return context.resolveRequest({ ...context, preferNativePlatform: false }, WEB_ALIASES[name] ?? name, platform)
+}
+
+// Every way of bundling comes through here, so this is where a release refuses the stand-in data.
+function getTransformOptions (entries, options) {
+  const isRelease = !options.dev && entries.some(entry => path.resolve(__dirname, entry) === inProject('index.js'))
+  if (isRelease && !JSON.parse(fs.readFileSync(inProject('src/data/generated/build.json'), 'utf8')).official) {
+    throw new Error('A release needs the official texts, and this data holds stand-ins. Set HAM_DATA_DIR or connect, then build again.')
+  }
+  return defaults.transformer.getTransformOptions(entries, options)
 }
 
 const servePreviewPage = metro => (request, response, next) => {
   if (request.url.split('?')[0] !== '/preview') return metro(request, response, next)
   response.setHeader('Content-Type', 'text/html')
-  response.end(fs.readFileSync(path.join(__dirname, 'preview/index.html')))
+  response.end(fs.readFileSync(inProject('preview/index.html')))
 }
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
+// Before Metro lists the project's files, since it would miss one written later. A data step that fails has said why.
+if (spawnSync(process.execPath, ['scripts/data.js'], { cwd: __dirname, stdio: 'inherit' }).status !== 0) process.exit(1)
+
+module.exports = mergeConfig(defaults, {
   resolver: { platforms: ['android', 'ios', 'native', 'web'], resolveRequest },
+  transformer: { getTransformOptions },
   server: { enhanceMiddleware: servePreviewPage }
 })

@@ -8,13 +8,13 @@ const HERMESC = path.join('node_modules/hermes-compiler/hermesc', HERMESC_FOLDER
 
 const megabytes = file => `${(fs.statSync(file).size / 1e6).toFixed(2)} MB`
 
-// Unminified and then compiled, as Gradle and Xcode do it.
+// Unminified and then compiled, as Gradle does it: debug tables go to a source map, not the bytecode.
 function buildFor (platform, flags) {
   const folder = path.join('dist', platform)
   const [source, bytecode] = ['index.bundle', 'index.hbc'].map(name => path.join(folder, name))
   fs.rmSync(folder, { recursive: true, force: true })
   productionBundle({ ...flags, platform, minify: 'false', 'entry-file': 'index.js', 'bundle-output': source, 'assets-dest': folder })
-  run(HERMESC, ['-O', '-w', '-emit-binary', '-out', bytecode, source])
+  run(HERMESC, ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecode, source])
   return `${platform}: ${megabytes(source)} of JavaScript, ${megabytes(bytecode)} of Hermes bytecode, in ${folder}`
 }
 

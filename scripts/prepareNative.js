@@ -1,4 +1,4 @@
-// Gradle and Xcode run this before they build. Its arguments go to the data step.
+// Gradle and Xcode run this before they build, since they copy the data step's fonts.
 import fs from 'node:fs'
 import { fail, run } from './commands.js'
 
@@ -15,4 +15,4 @@ for (const file of ['.env', process.env.ENVFILE].filter(Boolean)) {
   }
 }
 
-run(process.execPath, ['scripts/data.js', ...process.argv.slice(2)])
+run(process.execPath, ['scripts/data.js'])

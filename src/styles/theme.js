@@ -1,4 +1,5 @@
-import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper'
+// By its path, since Paper's Babel plugin does not know these two and would bundle the whole library.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes'
 import dark from './dark.json'
 import light from './light.json'
 
