@@ -26,7 +26,10 @@ export async function pickTextFile ({ maxMegabytes }) {
   try {
     // Some providers give no size until the file is copied.
     refuseIfLarger({ name, size: (await BlobUtil.fs.stat(path)).size }, maxMegabytes)
-    return { name, text: await BlobUtil.fs.readFile(path, 'utf8') }
+    const text = await BlobUtil.fs.readFile(path, 'utf8')
+    // An iPhone gives nothing at all for a file with one byte that is not UTF-8.
+    if (text == null) throw new Error(`${name} is not UTF-8 text. From a spreadsheet, save it as "CSV UTF-8".`)
+    return { name, text }
   } finally {
     await BlobUtil.fs.unlink(path)
   }

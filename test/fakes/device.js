@@ -24,7 +24,7 @@ export const blobUtil = {
     dirs: { CacheDir: '/cache' },
     writeFile: async (path, content) => { device.files.set(path, content) },
     readFile: async path => device.files.get(path),
-    stat: async path => ({ size: device.files.get(path).length }),
+    stat: async path => ({ size: device.files.get(path)?.length }),
     ls: async folder => [...device.files.keys()].filter(path => path.startsWith(`${folder}/`)).map(path => path.slice(folder.length + 1)),
     unlink: async path => { device.files.delete(path) }
   }
@@ -37,7 +37,7 @@ export const share = {
   }
 }
 
-// `device.fileToPick` is { name, text, size }, or null for a user who cancels.
+// `device.fileToPick` is { name, text, size }, or null for a user who cancels. A null text is an iPhone's unreadable file.
 export const documentPicker = {
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
   async pick () {

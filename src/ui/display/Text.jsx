@@ -6,5 +6,6 @@ export function Text ({ variant = 'bodyLarge', muted, color, style, ...props }) 
   const { colors, fontUpTo } = useTheme()
   const ink = { color: colors[color ?? (muted ? 'onSurfaceVariant' : 'onSurface')] }
   const limit = props.maxFontSizeMultiplier
-  return <PaperText variant={variant} style={[ink, limit && fontUpTo(variant, limit), style]} {...props} />
+  // React Native reads aria-live on a View, but not on a Text.
+  return <PaperText variant={variant} accessibilityLiveRegion={props['aria-live']} style={[ink, limit && fontUpTo(variant, limit), style]} {...props} />
 }

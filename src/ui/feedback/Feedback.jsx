@@ -1,11 +1,12 @@
-import { createContext, useContext, useMemo, useState } from 'react'
-import { ScrollView } from 'react-native'
+import { createContext, useContext, useEffect, useMemo, useState } from 'react'
+import { Keyboard, ScrollView } from 'react-native'
 import { Dialog, Portal, Snackbar } from 'react-native-paper'
 import { copyText } from '../../platform/clipboard'
 import { useStyles } from '../../styles'
 import { Button } from '../controls/Button'
 import { Text } from '../display/Text'
 import { Inline } from '../layout/Boxes'
+import { useAnnouncement } from './useAnnouncement'
 
 const FeedbackContext = createContext(null)
 
@@ -16,6 +17,12 @@ export function FeedbackProvider ({ children }) {
   const styles = useStyles(stylesFor)
   const [message, setMessage] = useState(null)
   const [question, setQuestion] = useState(null)
+  useAnnouncement(message)
+
+  // A phone's keyboard would cover the toast, and the question's buttons.
+  useEffect(() => {
+    if (message || question) Keyboard.dismiss()
+  }, [message, question])
 
   const feedback = useMemo(() => ({
     toast: setMessage,

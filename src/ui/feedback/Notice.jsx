@@ -3,11 +3,13 @@ import { useStyles, useTheme } from '../../styles'
 import { Button } from '../controls/Button'
 import { Icon } from '../display/Icon'
 import { Text } from '../display/Text'
+import { useAnnouncement } from './useAnnouncement'
 
 // `tone` is info, good, caution, bad or closed; `action` is { label, onPress }.
 export function Notice ({ tone = 'info', icon, action, children }) {
   const styles = useStyles(stylesFor)
   const look = useTheme().tones[tone]
+  useAnnouncement(tone === 'bad' && children)
   return (
     <View role={tone === 'bad' ? 'alert' : undefined} style={[styles.notice, { backgroundColor: look.background }]}>
       <View style={styles.message}>
