@@ -5,6 +5,7 @@ import { useStore } from 'react-redux'
 import { selectSettings } from '../store/settings'
 import { useTheme } from '../styles'
 import { AppBar } from '../ui'
+import { guardScreen } from './FailureScreen'
 import HomeScreen from './home/Home/HomeScreen'
 import { ROUTES } from './routes'
 
@@ -21,7 +22,7 @@ export function Navigation ({ navigationRef }) {
   const theme = useMemo(() => ({ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: colors.background, card: colors.appBar } }), [dark, colors])
   return (
     <NavigationContainer ref={navigationRef} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator initialRouteName={welcomed ? 'Home' : 'Welcome'} screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator initialRouteName={welcomed ? 'Home' : 'Welcome'} screenOptions={SCREEN_OPTIONS} screenLayout={guardScreen}>
         <Stack.Screen name="Home" component={HomeScreen} options={{ headerShown: false }} />
         {ROUTES.map(({ name, title, load, options }) => <Stack.Screen key={name} name={name} getComponent={() => load().default} options={{ title, ...options }} />)}
       </Stack.Navigator>

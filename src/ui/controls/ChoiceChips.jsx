@@ -1,6 +1,6 @@
 import { useRef } from 'react'
 import { ScrollView, View } from 'react-native'
-import { useStyles } from '../../styles'
+import { useStyles, useTheme } from '../../styles'
 import { Text } from '../display/Text'
 import { Chip } from './Chip'
 
@@ -9,8 +9,9 @@ const ROOM_BEFORE_CHOSEN = 110
 // One of [{ value, label }]. With `scroll`, the chips stay on one line and the label is only spoken.
 export function ChoiceChips ({ label, options, value, onChange, error, scroll, hideLabel = scroll }) {
   const styles = useStyles(stylesFor)
+  const { fontScale } = useTheme()
   const strip = useRef(null)
-  const bringIntoView = ({ nativeEvent }) => strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - ROOM_BEFORE_CHOSEN) })
+  const bringIntoView = ({ nativeEvent }) => strip.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - ROOM_BEFORE_CHOSEN / fontScale ** 2) })
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, !scroll && styles.wrapped]}>
       {options.map(option => (

@@ -11,7 +11,7 @@ export function AppBar ({ title, onBack, actions, children }) {
     <View style={[styles.bar, { paddingTop: insets.top, paddingLeft: insets.left + 4, paddingRight: insets.right + 4 }]}>
       {onBack && <IconButton icon="arrow-left" label="Back" color="onAppBar" onPress={onBack} />}
       <View style={[styles.middle, !onBack && styles.first]}>
-        {children ?? <Text role="heading" variant="titleLarge" color="onAppBar" maxFontSizeMultiplier={1.5}>{title}</Text>}
+        {children ?? <Text role="heading" variant="titleLarge" color="onAppBar" numberOfLines={2} maxFontSizeMultiplier={1.4}>{title}</Text>}
       </View>
       {actions}
     </View>
@@ -20,6 +20,6 @@ export function AppBar ({ title, onBack, actions, children }) {
 
 const stylesFor = ({ colors }) => ({
   bar: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.appBar },
-  middle: { flex: 1, minHeight: 56, justifyContent: 'center', paddingHorizontal: 4 },
+  middle: { flex: 1, minHeight: 56, justifyContent: 'center', padding: 4 },
   first: { paddingLeft: 12 }
 })

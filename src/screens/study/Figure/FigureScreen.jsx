@@ -34,7 +34,7 @@ export default function FigureScreen ({ route: { params: { editionId, diagramId 
       <GestureDetector gesture={gestures}>
         <View style={styles.paper} onLayout={({ nativeEvent }) => { frame.value = { width: nativeEvent.layout.width, height: nativeEvent.layout.height } }}>
           <Animated.View testID="figure" style={[styles.fill, zoomed]}>
-            <Image aria-label={`Figure ${diagramId}`} source={figureOf(editionId, diagramId).source} resizeMode="contain" style={styles.fill} />
+            <Image accessible aria-label={`Figure ${diagramId}`} source={figureOf(editionId, diagramId).source} resizeMode="contain" style={styles.fill} />
           </Animated.View>
         </View>
       </GestureDetector>

@@ -83,9 +83,9 @@ test('a frequency outside the bands, and text that is none, are told so', async 
 
 test('a screen reader steps through edges and calling frequencies', async () => {
   await openPlan({ licenseClass: 'T' }, { mhz: 7.06 })
-  const step = actionName => fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName } })
+  const step = actionName => fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent: { actionName } })
   step('increment')
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '7.074 MHz. FT8. CW: Yours. Data: CW only. Phone: CW only' })
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '7.074 MHz. FT8. CW: Yours. Data: CW only. Phone: CW only' })
   step('increment')
   expect(await dial('7.125')).toBeOnTheScreen()
   step('decrement')

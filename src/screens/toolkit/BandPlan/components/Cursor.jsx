@@ -24,7 +24,8 @@ function SpokenSlider ({ scale, tuner, view }) {
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" gives iOS no adjustable trait, and VoiceOver could not step it.
+      accessibilityRole="adjustable"
       aria-label="Band cursor"
       aria-valuemin={0}
       aria-valuemax={100}
