@@ -36,6 +36,8 @@ export function createCoach ({ questions, passMark, examAt = null, attempts = []
   function record (attempt) {
     const entry = pool.byId.get(attempt.questionId)
     if (!entry || !Number.isFinite(attempt.at)) return
+    // Earlier days' answers can arrive late, from a backup or an exam that ran out overnight.
+    if (attempt.at < target?.start) target = null
     diary.noteAttempt(attempt.at)
     learnFromAttempt(pool, beliefs, entry, attempt)
     chooser.noteAsked(entry)

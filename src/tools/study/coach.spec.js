@@ -135,6 +135,10 @@ describe('the daily target', () => {
     const lateEvening = new Date(2027, 0, 7, 23, 55).getTime()
     expect(coach.outlook(lateEvening).answersToday).toBe(answersToday)
     expect(open({ attempts }).outlook(lateEvening).answersToday).toBe(answersToday)
+    const restored = open({ attempts: [] })
+    restored.outlook(lateEvening)
+    attempts.forEach(restored.record)
+    expect(restored.outlook(lateEvening).answersToday).toBe(answersToday)
     expect(coach.outlook(onDay(4)).answersToday).toBeLessThan(answersToday)
   })
 
