@@ -169,7 +169,7 @@ describe('restoring', () => {
     await restarted.dispatch(readPhone())
     for (const state of [store.getState(), restarted.getState()]) {
       expect(selectRecords(state, attemptsTable(EDITION)).map(({ at }) => at / 60000)).toEqual([1, 2, 3, 4, 5])
-      expect(selectProgress(state, EDITION).byQuestion[questionId]).toEqual({ attempts: 5, correct: 4, streak: 2, isMissed: false })
+      expect(selectProgress(state, EDITION).byGroup[questionId.slice(0, 3)][questionId]).toEqual({ attempts: 5, correct: 4, streak: 2, isMissed: false })
     }
   })
 

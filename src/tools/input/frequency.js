@@ -1,4 +1,4 @@
-import { bandOf } from '../bands/bandOf.js'
+import { bandOf, toWholeHz } from '../bands/bandOf.js'
 import { numberReadings } from './number.js'
 
 const MHZ_PER_UNIT = { hz: 1e-6, khz: 1e-3, mhz: 1, ghz: 1e3 }
@@ -7,8 +7,6 @@ const ALWAYS_KHZ_FROM = 100000
 const HIGHEST_MHZ = 3e6
 // The same mark twice. With two different ones, as in 1,296.1, the first groups thousands.
 const RADIO_DISPLAY = /^(\d+)([.,])(\d{3})\2(\d{1,3})$/
-
-const toWholeHz = mhz => Math.round(mhz * 1e6) / 1e6
 
 // Gives MHz. Takes 14.074, 14,074, 14074 kHz, a radio's 14.074.00, and a bare 14074 where only kHz is an amateur frequency.
 export function parseFrequency (typed) {

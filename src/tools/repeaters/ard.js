@@ -1,7 +1,7 @@
+import { toWholeHz } from '../bands/bandOf.js'
 import { readAccess, readReceiveAccess } from './access.js'
 import { degreesIn, LONGEST_CALL, LONGEST_CITY, numberIn, oneLine } from './cells.js'
 import { readListing } from './listing.js'
-import { toWholeHz } from './offsets.js'
 import { STATE_CODES } from './position.js'
 
 const SERVICES = { ares: 'ARES', races: 'RACES', skywarn: 'SKYWARN' }

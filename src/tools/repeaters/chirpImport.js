@@ -1,4 +1,5 @@
 import Papa from 'papaparse'
+import { toWholeHz } from '../bands/bandOf.js'
 import { formatNumber } from '../format.js'
 import { numberReadings, parseFrequency } from '../input/index.js'
 import { readAccess } from './access.js'
@@ -7,7 +8,7 @@ import { CHANNELS_PER_SLICE, CHIRP_MODES } from './chirp.js'
 import { LONGEST_CALL, LONGEST_NOTES, oneLine } from './cells.js'
 import { channelKey } from './merge.js'
 import { readModes } from './modes.js'
-import { outputFault, toWholeHz } from './offsets.js'
+import { outputFault } from './offsets.js'
 import { dcsOf, isCtcssTone } from './tones.js'
 
 export const LARGEST_CHIRP_MEGABYTES = 5

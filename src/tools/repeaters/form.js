@@ -1,3 +1,4 @@
+import { toWholeHz } from '../bands/bandOf.js'
 import { formatMHz } from '../format.js'
 import { gridAt, gridCenter } from '../geo/grid.js'
 import { numberReadings, optional, parseFrequency, parseGrid, textUpTo, wholeNumberBetween } from '../input/index.js'
@@ -5,7 +6,7 @@ import { HIGHEST_COLOR_CODE, HIGHEST_RAN, readAccess } from './access.js'
 import { channelOf } from './channel.js'
 import { LONGEST_CALL, LONGEST_CITY, LONGEST_NOTES } from './cells.js'
 import { joinModes, readModes } from './modes.js'
-import { inputDoubt, outputFault, toWholeHz, usualOffset } from './offsets.js'
+import { inputDoubt, outputFault, usualOffset } from './offsets.js'
 import { hasPosition } from './position.js'
 import { formatTone, nearestCtcssTone } from './tones.js'
 

@@ -1,4 +1,4 @@
-import { bandOf } from '../bands/bandOf.js'
+import { bandOf, toWholeHz } from '../bands/bandOf.js'
 import { formatMHz } from '../format.js'
 import { isInUnitedStates } from './position.js'
 
@@ -16,8 +16,6 @@ const USUAL_OFFSETS = [
 
 // 47 CFR 97.205(b)
 const CLOSED_TO_REPEATERS = [[28, 29.5], [50, 51], [144, 144.5], [145.5, 146], [222, 222.15], [431, 433], [435, 438]]
-
-export const toWholeHz = mhz => Math.round(mhz * 1e6) / 1e6
 
 export const inputOf = ({ outputMHz, offsetMHz }) => toWholeHz(outputMHz + offsetMHz)
 

@@ -1,26 +1,30 @@
 import { sumOf } from '../collections.js'
 
 const STREAK_TO_CLEAR = 2
-export const NO_PROGRESS = { recorded: 0, byQuestion: {} }
+export const NO_PROGRESS = { recorded: 0, byGroup: {} }
 const UNSEEN = { attempts: 0, correct: 0, streak: 0, isMissed: false }
+
+const groupOf = questionId => questionId.slice(0, 3)
+
+export const standingOf = (progress, { id }) => progress.byGroup[groupOf(id)]?.[id] ?? UNSEEN
 
 // A question left blank in an exam is missed, but was not answered.
 export function withAttempts (progress, attempts) {
-  const byQuestion = { ...progress.byQuestion }
-  for (const { questionId, correct, blank } of attempts) {
-    const before = byQuestion[questionId] ?? UNSEEN
-    const streak = correct ? before.streak + 1 : 0
-    byQuestion[questionId] = {
-      attempts: before.attempts + (blank ? 0 : 1),
-      correct: before.correct + (correct ? 1 : 0),
-      streak,
-      isMissed: !correct || (before.isMissed && streak < STREAK_TO_CLEAR)
-    }
+  const changed = new Map()
+  for (let index = 0; index < attempts.length; index++) {
+    const { questionId: id, correct, blank } = attempts[index]
+    let standing = changed.get(id)
+    if (!standing) changed.set(id, standing = { ...standingOf(progress, { id }) })
+    if (!blank) standing.attempts++
+    if (correct) standing.correct++
+    standing.streak = correct ? standing.streak + 1 : 0
+    standing.isMissed = !correct || (standing.isMissed && standing.streak < STREAK_TO_CLEAR)
   }
-  return { recorded: progress.recorded + attempts.length, byQuestion }
+  // Kept by group, so that an answer copies one group and not the pool.
+  const byGroup = { ...progress.byGroup }
+  changed.forEach((standing, id) => { byGroup[groupOf(id)] = { ...byGroup[groupOf(id)], [id]: standing } })
+  return { recorded: progress.recorded + attempts.length, byGroup }
 }
-
-export const standingOf = (progress, question) => progress.byQuestion[question.id] ?? UNSEEN
 
 export const missedAmong = (progress, questions) => questions.filter(question => standingOf(progress, question).isMissed)
 
