@@ -1,9 +1,10 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useStyles, useTheme } from '../../styles'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
-export function Tag ({ label, tone = 'info', icon }) {
+export const Tag = memo(function Tag ({ label, tone = 'info', icon }) {
   const styles = useStyles(stylesFor)
   const { background, text } = useTheme().tones[tone]
   return (
@@ -12,7 +13,7 @@ export function Tag ({ label, tone = 'info', icon }) {
       <Text variant="labelMedium" style={[styles.label, { color: text }]}>{label}</Text>
     </View>
   )
-}
+})
 
 const stylesFor = ({ space }) => ({
   tag: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space(0.5), paddingHorizontal: space(0.75), paddingVertical: space(0.25), borderRadius: 4 },

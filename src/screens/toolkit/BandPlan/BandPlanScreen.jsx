@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react'
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
 import { bandById, edgesOf, lanesOf, nearestBand, startingFrequency } from '../../../tools/bands/plan'
 import { tuningScale } from '../../../tools/bands/tuning'
 import { CLASS_NAMES, POOLS } from '../../../tools/classes'
@@ -40,12 +40,15 @@ function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass
   const lanes = useMemo(() => lanesOf(band, view), [band, view])
   const scale = useMemo(() => tuningScale(band, edgesOf(lanes)), [band, lanes])
 
-  function jumpTo (mhz, mode) {
+  // The lists lie below the fold, so they follow the chart and do not hold up its frame.
+  const listed = useDeferredValue(useMemo(() => ({ band, view }), [band, view]))
+
+  const jumpTo = useCallback((mhz, mode) => {
     setBand(nearestBand(mhz))
     setIsTyping(false)
     tuner.tuneTo(mhz, mode)
     scroll.current?.scrollTo({ y: 0 })
-  }
+  }, [tuner])
 
   return (
     <Screen flush scrollRef={scroll}>
@@ -61,7 +64,7 @@ function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass
         {shownClass !== ownClass && <PreviewNotice band={band} view={view} onEnd={() => setPreviewClass(undefined)} />}
       </Stack>
       <Readout tuner={tuner} view={view} />
-      <BandLists band={band} view={view} onPick={jumpTo} />
+      <BandLists {...listed} onPick={jumpTo} />
     </Screen>
   )
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { callingFrequenciesOf, commonUsesOf } from '../../../../tools/bands/customs'
 import { dialWithin, segmentListOf } from '../../../../tools/bands/plan'
 import { formatPower } from '../../../../tools/bands/privileges'
@@ -37,7 +38,7 @@ function CallingRow ({ calling: { mhz, name, mode, listenOnly }, view, onPick })
   )
 }
 
-export function BandLists ({ band, view, onPick }) {
+export const BandLists = memo(function BandLists ({ band, view, onPick }) {
   const callingFrequencies = callingFrequenciesOf(band.id)
   const uses = commonUsesOf(band.id)
   return (
@@ -65,4 +66,4 @@ export function BandLists ({ band, view, onPick }) {
       )}
     </>
   )
-}
+})
