@@ -85,7 +85,7 @@ describe('making a backup', () => {
     const tones = ['100.0', 'D023', 'CC1', 'NAC 293', 'RAN 5', 'CAN 0', '1750', 'CSQ', '88.5/71.9']
     const listed = readHearham(tones.map((encode, id) => hearhamRow({ id, callsign: `W${id}AAA`, encode, decode: encode, operational: 0, restriction: 'Club', group: 'irlp', internet_node: 1 }))).repeaters
     const merged = mergeDuplicates([...listed, ...readArd([ardRow()]).repeaters]).repeaters
-    const imported = readChirpCsv('Location,Name,Frequency,Duplex,Offset,Tone,DtcsCode\n0,CLUB,146.94,off,0,DTCS,23\n', []).repeaters
+    const { repeaters: imported } = await readChirpCsv('Location,Name,Frequency,Duplex,Offset,Tone,DtcsCode\n0,CLUB,146.94,off,0,DTCS,23\n', [])
     const store = await start()
     await store.dispatch(importRepeaters([...merged, ...imported, ...await allStarterRepeaters(() => {})]))
     expect([merged.length, imported.length, (await backUp(store)).unusable]).toEqual([tones.length, 1, 0])
