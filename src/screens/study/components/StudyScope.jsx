@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux'
 import { useOpenTables } from '../../../store/records'
 import { attemptsTable, bookmarksTable, examsTable, poolOf, selectEdition, selectProgress } from '../../../store/study'
 import { localDay } from '../../../tools/format'
-import { Notice, WhenReady } from '../../../ui'
+import { Notice, Stack, WhenReady } from '../../../ui'
 
 const StudyContext = createContext(null)
 
@@ -23,7 +23,7 @@ export function StudyScope ({ edition, children }) {
   const study = useMemo(() => ({ edition, pool: poolOf(edition) }), [edition])
   return (
     <StudyContext.Provider key={edition.id} value={study}>
-      {!edition.official && <Notice tone="caution">Sample questions, not the official pool</Notice>}
+      {!edition.official && <Stack padded><Notice tone="caution">Sample questions, not the official pool</Notice></Stack>}
       <WhenReady status={status}>{children}</WhenReady>
     </StudyContext.Provider>
   )
