@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
+import { useCallback, useMemo, useRef, useState } from 'react'
 import { bandById, edgesOf, lanesOf, nearestBand, startingFrequency } from '../../../tools/bands/plan'
 import { tuningScale } from '../../../tools/bands/tuning'
 import { CLASS_NAMES, POOLS } from '../../../tools/classes'
@@ -40,9 +40,6 @@ function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass
   const lanes = useMemo(() => lanesOf(band, view), [band, view])
   const scale = useMemo(() => tuningScale(band, edgesOf(lanes)), [band, lanes])
 
-  // The lists lie below the fold, so they follow the chart and do not hold up its frame.
-  const listed = useDeferredValue(useMemo(() => ({ band, view }), [band, view]))
-
   const jumpTo = useCallback((mhz, mode) => {
     setBand(nearestBand(mhz))
     setIsTyping(false)
@@ -64,7 +61,7 @@ function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass
         {shownClass !== ownClass && <PreviewNotice band={band} view={view} onEnd={() => setPreviewClass(undefined)} />}
       </Stack>
       <Readout tuner={tuner} view={view} />
-      <BandLists {...listed} onPick={jumpTo} />
+      <BandLists band={band} view={view} onPick={jumpTo} />
     </Screen>
   )
 }

@@ -1,4 +1,4 @@
-import { memo } from 'react'
+import { memo, useDeferredValue } from 'react'
 import { callingFrequenciesOf, commonUsesOf } from '../../../../tools/bands/customs'
 import { dialWithin, segmentListOf } from '../../../../tools/bands/plan'
 import { formatPower } from '../../../../tools/bands/privileges'
@@ -38,7 +38,12 @@ function CallingRow ({ calling: { mhz, name, mode, listenOnly }, view, onPick })
   )
 }
 
-export const BandLists = memo(function BandLists ({ band, view, onPick }) {
+// The lists lie below the fold, so they follow the chart and do not hold up its frame.
+export function BandLists ({ band, view, onPick }) {
+  return <Lists band={useDeferredValue(band)} view={useDeferredValue(view)} onPick={onPick} />
+}
+
+const Lists = memo(function Lists ({ band, view, onPick }) {
   const callingFrequencies = callingFrequenciesOf(band.id)
   const uses = commonUsesOf(band.id)
   return (

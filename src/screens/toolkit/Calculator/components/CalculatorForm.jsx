@@ -40,7 +40,7 @@ function Field ({ field: { kind, name, label, unit, unitFrom, hint, options }, s
   // A choice of unit is drawn inside its number's box.
   if (kind === 'unit') return null
   if (kind === 'frequency') return <BandFrequencyField mhz={form.values[name]} {...form.field(name)} />
-  if (kind === 'choice') return <ChoiceChips scroll hideLabel={false} label={label} options={options} {...form.field(name)} />
+  if (kind === 'choice') return <ChoiceChips label={label} options={options} {...form.field(name)} />
   const units = siblings.find(sibling => sibling.name === unitFrom)
   const unitChoice = units && <Stack style={STYLES.units}><ChoiceChips hideLabel label={units.label} options={units.options} {...form.field(unitFrom)} /></Stack>
   return <NumberField selectTextOnFocus label={label} unit={unit} right={unitChoice} hint={hint} {...form.field(name)} />
