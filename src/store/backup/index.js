@@ -13,7 +13,7 @@ function isAskable (editionId, questionId) {
   return !edition || poolOf(edition).questionsById.has(questionId)
 }
 
-export const BACKUP_RULES = { largestRecord: LARGEST_RECORD, isAskable }
+const BACKUP_RULES = { largestRecord: LARGEST_RECORD, isAskable }
 
 // Everything that the user made, as of one moment. If any of it cannot be read, this fails rather than give a part.
 export const readPhone = () => async (dispatch, getState, { database, userStorage }) => {

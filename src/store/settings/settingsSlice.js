@@ -34,7 +34,6 @@ export const { settingsChanged } = slice.actions
 
 export const selectSettings = state => state.settings
 export const selectLicenseClass = state => state.settings.licenseClass
-export const selectHomeGrid = state => state.settings.homeGrid
+const selectHomeGrid = state => state.settings.homeGrid
 export const selectHomePoint = createSelector(selectHomeGrid, grid => grid && gridCenter(grid))
-export const selectDistanceUnit = state => state.settings.distanceUnit
 export const selectActivePool = state => state.settings.activePool ?? nextClassUp(state.settings.licenseClass)

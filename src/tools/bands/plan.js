@@ -7,7 +7,7 @@ import { mergeRuns } from './upgrade.js'
 import { judgeDial } from './verdict.js'
 
 // What the band plan shows. A `view` is { ownClass, shownClass, homeGrid }: the two classes differ in a preview.
-export const LANES = ['CW', 'data', 'phone']
+const LANES = ['CW', 'data', 'phone']
 
 const segmentsOf = (band, licenseClass, homeGrid) => chartFor(licenseClass, homeGrid).segments.filter(segment => segment.band === band.id)
 const mhzAway = (band, mhz) => Math.max(band.lowMHz - mhz, mhz - band.highMHz, 0)

@@ -14,7 +14,7 @@ export function usableBandsIn (group, { licenseClass, homeGrid }) {
 }
 
 // Spotters write SSB, USB and LSB for the same thing.
-export const modeFilterOf = spot => adifModeOf(spot.mode)?.mode === 'SSB' ? 'SSB' : spot.mode
+const modeFilterOf = spot => adifModeOf(spot.mode)?.mode === 'SSB' ? 'SSB' : spot.mode
 
 const canWork = (spot, { licenseClass, homeGrid }) => !spot.hasLeft && judgeDial({ mhz: spot.mhz, mode: spot.mode, licenseClass, homeGrid }).usable
 

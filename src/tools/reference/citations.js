@@ -5,7 +5,7 @@ const LABEL = /\(([a-z0-9]+)/gi
 const isLetter = label => /^[a-z]$/i.test(label)
 const isNumber = label => /^\d+$/.test(label)
 
-export const labelsOf = paragraph => (paragraph.match(LABEL) ?? []).map(label => label.slice(1))
+const labelsOf = paragraph => (paragraph.match(LABEL) ?? []).map(label => label.slice(1))
 
 export const paragraphOf = labels => labels.map(label => `(${label})`).join('')
 
