@@ -3,7 +3,7 @@ import { createMigrate, persistReducer, persistStore } from 'redux-persist'
 import { recordsReducer, tableOpened, tablesChanged } from './records'
 import { repeaterSearchReducer } from './repeaters/repeatersSlice'
 import { SETTINGS_VERSION, settingsReducer } from './settings'
-import { cacheStorage, createDatabase, createSettingsStorage, userStorage } from './storage'
+import { createDatabase, createSettingsStorage, userStorage } from './storage'
 import { rowSetAside, settingsReadFailed, storageHealthReducer } from './storageHealth'
 import { progressReducer } from './study/progressSlice'
 
@@ -18,12 +18,11 @@ export function createAppStore () {
 
   const extraArgument = {
     userStorage,
-    cacheStorage,
     database: createDatabase(userStorage, { onOpen: dispatchAs(tableOpened), onChange: dispatchAs(tablesChanged), onDamage }),
     flushSettings: () => persistor.flush().then(settingsStorage.written),
     // What a feature keeps in memory outside Redux: `create` runs once per store.
     service (create) {
-      if (!services.has(create)) services.set(create, create(extraArgument))
+      if (!services.has(create)) services.set(create, create())
       return services.get(create)
     }
   }

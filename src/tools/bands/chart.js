@@ -9,6 +9,8 @@ const WIDEST_SIGNAL_MHZ = 5
 const HF_CLASS_CITES = { T: '97.301(e)', G: '97.301(d)', E: '97.301(b)' }
 
 export const BANDS = table.bands.map(({ id, name, segments }) => ({ id, name, lowMHz: segments[0].lowMHz, highMHz: segments[segments.length - 1].highMHz }))
+export const bandById = id => BANDS.find(band => band.id === id)
+export const bandName = id => bandById(id).name
 
 export const classCite = (licenseClass, mhz) => licenseClass === 'none' ? '97.7' : mhz > 30 ? '97.301(a)' : HF_CLASS_CITES[licenseClass]
 export const refusal = cite => ({ allowed: false, maxWatts: null, unit: null, cite, conditions: [] })

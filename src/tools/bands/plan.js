@@ -15,7 +15,6 @@ const mhzAway = (band, mhz) => Math.max(band.lowMHz - mhz, mhz - band.highMHz, 0
 // More power is a gain too: green must never show a limit that is not the user's own.
 const stateOf = (own, shownWatts) => own.maxWatts >= shownWatts ? 'yours' : 'added'
 
-export const bandById = id => BANDS.find(band => band.id === id)
 export const nearestBand = mhz => BANDS.reduce((nearest, band) => mhzAway(band, mhz) < mhzAway(nearest, mhz) ? band : nearest)
 export const hasPrivileges = (band, licenseClass, homeGrid) => segmentsOf(band, licenseClass, homeGrid).some(({ modes }) => modes.length > 0)
 

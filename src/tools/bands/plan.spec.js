@@ -1,6 +1,6 @@
 import fc from 'fast-check'
-import { BANDS } from './chart.js'
-import { bandById, edgesOf, hasPrivileges, lanesOf, nearestBand, readoutAt, startingFrequency } from './plan.js'
+import { bandById, BANDS } from './chart.js'
+import { edgesOf, hasPrivileges, lanesOf, nearestBand, readoutAt, startingFrequency } from './plan.js'
 import { fractionOf, frequencyAt, nextStep, nextStop, staggerLabels, tuningScale } from './tuning.js'
 
 const viewOf = (ownClass, shownClass = ownClass, homeGrid) => ({ ownClass, shownClass, homeGrid })

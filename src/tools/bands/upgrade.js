@@ -1,9 +1,8 @@
 import { groupBy } from '../collections.js'
 import { formatMHz } from '../format.js'
-import { BANDS, chartFor } from './chart.js'
+import { bandName, BANDS, chartFor } from './chart.js'
 import { formatPower } from './privileges.js'
 
-const bandName = id => BANDS.find(band => band.id === id).name
 export const listed = words => words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}` : words[0]
 
 // Joins neighbors that touch and have the same key.

@@ -1,11 +1,11 @@
-import { BANDS, chartFor } from '../bands/chart.js'
+import { bandName, chartFor } from '../bands/chart.js'
 import { CLASS_NAMES, POOLS } from '../classes.js'
 import { groupBy } from '../collections.js'
 
 const SIX_METERS_UP = '6m+'
 
 const isOnBand = (segment, band) => band === SIX_METERS_UP ? segment.lowMHz >= 50 : segment.band === band
-const bandName = band => band === SIX_METERS_UP ? '6 m and up' : BANDS.find(({ id }) => id === band).name
+const nameOf = band => band === SIX_METERS_UP ? '6 m and up' : bandName(band)
 
 function segmentsOpenTo (licenseClass, homeGrid, band, mode) {
   return chartFor(licenseClass, homeGrid).segments.filter(segment => isOnBand(segment, band) && segment.modes.includes(mode))
@@ -13,7 +13,7 @@ function segmentsOpenTo (licenseClass, homeGrid, band, mode) {
 
 // Such as 'CW: 80, 40, 15, 10 m', with the modes that share their bands on one line.
 function describeOpenings ({ modes, bands }, licenseClass, homeGrid) {
-  const bandsFor = mode => bands.filter(band => segmentsOpenTo(licenseClass, homeGrid, band, mode).length > 0).map(bandName).join(', ').replace(/ m(?=, \d+ m(,|$))/g, '')
+  const bandsFor = mode => bands.filter(band => segmentsOpenTo(licenseClass, homeGrid, band, mode).length > 0).map(nameOf).join(', ').replace(/ m(?=, \d+ m(,|$))/g, '')
   return [...groupBy(modes, bandsFor)]
     .filter(([bandList]) => bandList)
     .map(([bandList, sharing]) => `${sharing.join(', ').replace(/^./, first => first.toUpperCase())}: ${bandList}`)

@@ -6,9 +6,13 @@ const LONGEST_PORTABLE_CALL = 16
 // The call without its portable prefix or suffix, or undefined when the text is no real call.
 export const baseCallOf = call => parseCallsign(call).baseCall
 
+export const isUsCall = call => /^(A[A-L]|[KNW][A-Z]?)\d/.test(call)
+
+// Upper case with no spaces. Hams write zero as Ø.
+export const foldCall = typed => typed.replace(/\s/g, '').toUpperCase().replace(/Ø/g, '0')
+
 export function parseCall (typed) {
-  // Hams write zero as Ø.
-  const call = typed.replace(/\s/g, '').toUpperCase().replace(/Ø/g, '0')
+  const call = foldCall(typed)
   if (!call) return { error: 'Enter a callsign' }
   if (/[^A-Z0-9/]/.test(call)) return { error: 'A callsign has only letters, digits and /' }
   if (call.split('/').includes('')) return { error: 'A / goes between two parts, as in W1AW/P' }

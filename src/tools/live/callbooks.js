@@ -1,4 +1,5 @@
 import { formatUtcTime } from '../format.js'
+import { isUsCall } from '../input/call.js'
 import { dayOf, gridOf, joinText, textOf } from './values.js'
 import { readXml } from './xml.js'
 
@@ -7,7 +8,6 @@ import { readXml } from './xml.js'
 
 export const CALLBOOK_NAMES = { qrz: 'QRZ.com', hamqth: 'HamQTH.com' }
 
-const US_CALL = /^(A[A-L]|[KNW][A-Z]?)\d/
 const US_CLASS_LETTERS = { N: 'Novice', T: 'Technician', P: 'Technician Plus', G: 'General', A: 'Advanced', E: 'Extra', C: 'Club' }
 
 const QRZ_ERRORS = {
@@ -31,7 +31,7 @@ function qrzStation (record) {
     call,
     name: joinText([record.fname, record.name], ' '),
     // The letters mean other things abroad: a German E is a beginner.
-    className: (US_CALL.test(call) && US_CLASS_LETTERS[licenseClass]) || licenseClass,
+    className: (isUsCall(call) && US_CLASS_LETTERS[licenseClass]) || licenseClass,
     grid: gridOf(record.grid),
     expiresOn: dayOf(record.expdate),
     place: joinText([record.addr2, record.state, record.country], ', ')

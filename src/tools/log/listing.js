@@ -1,3 +1,5 @@
+import { foldCall } from '../input/call.js'
+
 // Past this many changed contacts, sorting again is quicker than placing each one.
 const FEW_CHANGES = 4
 
@@ -57,6 +59,6 @@ export function createLogOrder () {
 }
 
 export function searchLog (qsos, typed) {
-  const part = typed.replace(/\s/g, '').toUpperCase().replace(/Ø/g, '0')
+  const part = foldCall(typed)
   return part ? qsos.filter(qso => qso.call.includes(part)) : qsos
 }

@@ -1,4 +1,6 @@
-const lettersOf = text => [...text.toUpperCase().replace(/Ø/g, '0').replace(/\s/g, '')]
+import { foldCall } from '../input/call.js'
+
+const lettersOf = text => [...foldCall(text)]
 
 // Which sent characters belong to the longest sequence that both texts share.
 function alignedHits (sent, copied) {

@@ -1,3 +1,5 @@
+import { isUsCall } from '../input/call.js'
+
 export const STATE_CODES = Object.fromEntries(`
   Alabama AL, Alaska AK, Arizona AZ, Arkansas AR, California CA, Colorado CO, Connecticut CT, Delaware DE, District of Columbia DC,
   Florida FL, Georgia GA, Hawaii HI, Idaho ID, Illinois IL, Indiana IN, Iowa IA, Kansas KS, Kentucky KY, Louisiana LA, Maine ME,
@@ -11,7 +13,6 @@ const CODE_BY_SPELLING = new Map(Object.entries(STATE_CODES).flatMap(([name, cod
 
 // [south, north, west, east]: the lower 48, Alaska, Hawaii, the Caribbean, the Marianas and Samoa. Loose on purpose.
 const US_BOXES = [[24, 49.5, -125.5, -66], [51, 72, -180, -129], [18, 23, -161, -154], [17, 19, -68, -64], [13, 21, 144, 147], [-15, -11, -172, -168]]
-const US_CALL = /^([KNW][A-Z]?|A[A-L])\d/
 
 export const hasPosition = ({ lat, lon }) => lat != null && lon != null
 
@@ -34,7 +35,7 @@ const namesUsPlace = city => /\bUSA$/i.test(city) || CODE_BY_SPELLING.has(city.m
 // False for 0,0, for a point off the globe, and for a US station that a lost digit, a flipped sign or swapped axes put abroad.
 export function isBelievablePosition ({ call, city, lat, lon }) {
   if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180) || (lat === 0 && lon === 0)) return false
-  if (isInUnitedStates({ lat, lon }) || !US_CALL.test(call)) return true
+  if (isInUnitedStates({ lat, lon }) || !isUsCall(call)) return true
   const slips = [{ lat, lon: -lon }, { lat: -lat, lon }, { lat: lon, lon: lat }]
   return !namesUsPlace(city) && !slips.some(isInUnitedStates)
 }

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react'
 import { View } from 'react-native'
 import { GoogleMap, hasMapKey } from '../../platform/map'
-import { watchOnline } from '../../platform/network'
 import { useStyles, useTheme } from '../../styles'
 import { Notice } from '../feedback/Notice'
 import { Stack } from '../layout/Boxes'
+import { useIsOnline } from '../useIsOnline'
 
 const TILE_TIMEOUT_MS = 10000
 
@@ -20,11 +20,9 @@ const NOTES = {
 export function MapPanel ({ fallback, height, ...mapProps }) {
   const styles = useStyles(stylesFor)
   const { dark, colors } = useTheme()
-  const [isOnline, setIsOnline] = useState(true)
+  const isOnline = useIsOnline()
   const [tiles, setTiles] = useState('unasked')
   const state = !hasMapKey() ? 'noKey' : !isOnline ? 'offline' : tiles
-
-  useEffect(() => watchOnline(setIsOnline), [])
 
   // A refused key or a useless network gives no error, only a blank map.
   useEffect(() => {

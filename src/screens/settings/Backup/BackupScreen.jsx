@@ -42,7 +42,7 @@ export default function BackupScreen ({ navigation }) {
     await dispatch(restoreBackup(preview.backup))
     setPreview(null)
     toast('Backup restored')
-    // The Settings form underneath still holds the old values, and saving it would write them back.
+    // The Settings form underneath would still show the old values.
     navigation.popToTop()
   })
 

@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux'
 import { saveSettings, selectSettings } from '../../../store/settings'
-import { CLASS_NAMES, nextClassUp, POOLS } from '../../../tools/classes'
+import { nextClassUp, POOL_OPTIONS } from '../../../tools/classes'
 import { checkMorseSpeeds, morseFields } from '../../../tools/morse/settings'
 import { Button, ChoiceChips, FormScreen, NumberField, Section, useForm } from '../../../ui'
 import { BackupSection } from '../Backup/BackupSection'
@@ -8,8 +8,6 @@ import { DisplaySection } from './components/DisplaySection'
 import { LiveDataSection } from './components/LiveDataSection'
 import { StationFields } from './components/StationFields'
 import { stationFields } from './stationForm'
-
-const POOL_OPTIONS = POOLS.map(value => ({ value, label: CLASS_NAMES[value] }))
 
 export default function SettingsScreen ({ navigation }) {
   const dispatch = useDispatch()

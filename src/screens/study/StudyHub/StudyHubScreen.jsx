@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux'
 import { saveSettings } from '../../../store/settings'
 import { selectEdition, selectExamDay } from '../../../store/study'
-import { CLASS_NAMES, POOLS } from '../../../tools/classes'
+import { POOL_OPTIONS } from '../../../tools/classes'
 import { formatDay, localDay } from '../../../tools/format'
 import { editionWarning, editionYears } from '../../../tools/study/editions'
 import { ChoiceChips, Notice, Screen, Stack, Text, useFeedback, useNow } from '../../../ui'
@@ -9,7 +9,6 @@ import { StudyScope } from '../components/StudyScope'
 import { Coaching } from './components/Coaching'
 import { StudyMenu } from './components/StudyMenu'
 
-const POOL_OPTIONS = POOLS.map(value => ({ value, label: CLASS_NAMES[value] }))
 const REFRESH_MS = 60000
 
 export default function StudyHubScreen () {

@@ -1,7 +1,8 @@
 import { useCallback, useMemo, useRef, useState } from 'react'
-import { bandById, edgesOf, lanesOf, nearestBand, startingFrequency } from '../../../tools/bands/plan'
+import { bandById } from '../../../tools/bands/chart'
+import { edgesOf, lanesOf, nearestBand, startingFrequency } from '../../../tools/bands/plan'
 import { tuningScale } from '../../../tools/bands/tuning'
-import { CLASS_NAMES, POOLS } from '../../../tools/classes'
+import { POOL_OPTIONS } from '../../../tools/classes'
 import { ChoiceChips, Screen, Stack } from '../../../ui'
 import { useStation } from '../../../ui/radio/useStation'
 import { FacePlate } from '../components/FacePlate'
@@ -13,8 +14,6 @@ import { FrequencyEntry } from './components/FrequencyEntry'
 import { PreviewNotice, StationNotices } from './components/Notices'
 import { Readout } from './components/Readout'
 import { useTuner } from './useTuner'
-
-const CLASS_OPTIONS = POOLS.map(value => ({ value, label: CLASS_NAMES[value] }))
 
 // A preview opens where the class gains most. A Technician's everyday band is 2 m.
 function openingBand (licenseClass, previewClass) {
@@ -56,7 +55,7 @@ function BandPlan ({ mhz: linkedMHz, mode: linkedMode, previewClass: linkedClass
       <Stack padded>
         {isTyping && <FrequencyEntry onEnter={jumpTo} />}
         <StationNotices view={view} />
-        <ChoiceChips hideLabel label="Show the privileges of" options={CLASS_OPTIONS} value={shownClass} onChange={picked => setPreviewClass(picked === ownClass ? undefined : picked)} />
+        <ChoiceChips hideLabel label="Show the privileges of" options={POOL_OPTIONS} value={shownClass} onChange={picked => setPreviewClass(picked === ownClass ? undefined : picked)} />
         <BandChart band={band} lanes={lanes} scale={scale} tuner={tuner} view={view} />
         {shownClass !== ownClass && <PreviewNotice band={band} view={view} onEnd={() => setPreviewClass(undefined)} />}
       </Stack>

@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import { useEffect, useState } from 'react'
-import { watchOnline } from '../../../../platform/network'
+import { useIsOnline } from '../../../../ui'
 
 // The offer of the full list: an `action` to tap, or with no signal a sentence of `advice` to append.
 export function useDownloadOffer () {
   const navigation = useNavigation()
-  const [isOnline, setIsOnline] = useState(true)
-  useEffect(() => watchOnline(setIsOnline), [])
+  const isOnline = useIsOnline()
   if (!isOnline) return { isOnline, action: null, advice: ' Download the full list when you have a signal.' }
   return { isOnline, action: { label: 'Download the full list', onPress: () => navigation.navigate('RepeaterLists', { download: true }) }, advice: '' }
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native'
+import { bandName } from '../../../../../tools/bands/chart'
 import { callingFrequenciesOf } from '../../../../../tools/bands/customs'
 import { formatMHz } from '../../../../../tools/format'
 import { Button, Inline, Row, Section, Stack, Text } from '../../../../../ui'
 import { PrivilegeBadge } from '../../../../../ui/radio/PrivilegeBadge'
-import { bandName } from '../../components/bandName'
 import { RepeaterRow } from '../../components/RepeaterRow'
 
 const SIMPLEX = ['2m', '70cm', '1.25m', '6m'].flatMap(callingFrequenciesOf).filter(({ mode, listenOnly }) => mode === 'FM' && !listenOnly)

@@ -4,9 +4,9 @@ import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
 import { RADII, repeaterSearchChanged, selectRepeaterSearch } from '../../../../../store/repeaters'
 import { TOUCH_TARGET, useStyles } from '../../../../../styles'
+import { bandName } from '../../../../../tools/bands/chart'
 import { Chip, ChoiceChips, Icon, Inline, Notice, SearchField, Text, Touchable } from '../../../../../ui'
 import { useStation } from '../../../../../ui/radio/useStation'
-import { bandName } from '../../components/bandName'
 
 const CHOICES = {
   bands: { label: 'Band', values: ['2m', '70cm', '1.25m', '6m', '10m', '33cm', '23cm'], nameOf: bandName },
